@@ -1,0 +1,3 @@
+export const directoryErrors = {} as const;
+
+export const directoryProblems = {} as const;

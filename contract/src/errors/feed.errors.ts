@@ -1,0 +1,3 @@
+export const feedErrors = {} as const;
+
+export const feedProblems = {} as const;

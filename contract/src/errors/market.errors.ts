@@ -1,0 +1,3 @@
+export const marketErrors = {} as const;
+
+export const marketProblems = {} as const;

@@ -1,0 +1,3 @@
+export const matrimonialErrors = {} as const;
+
+export const matrimonialProblems = {} as const;

@@ -1,0 +1,3 @@
+export const operationsErrors = {} as const;
+
+export const operationsProblems = {} as const;

@@ -1,0 +1,3 @@
+export const productsErrors = {} as const;
+
+export const productsProblems = {} as const;

@@ -1,0 +1,3 @@
+export const storesErrors = {} as const;
+
+export const storesProblems = {} as const;

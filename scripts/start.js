@@ -1,0 +1,7 @@
+import { pathToFileURL } from "node:url";
+import { PROGRAM } from "./build-server.js";
+import "./build.js";
+
+console.error("Starting…");
+process.argv.splice(1, 1, PROGRAM, "local");
+await import(pathToFileURL(PROGRAM).href);
