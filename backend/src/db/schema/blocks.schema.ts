@@ -1,0 +1,26 @@
+import { sql } from "drizzle-orm";
+import { check, index, pgTable, uuid } from "drizzle-orm/pg-core";
+import { moment, primaryId, sequence } from "../columns";
+import { members } from "./members.schema";
+
+export const blocks = pgTable(
+  "blocks",
+  {
+    id: primaryId(),
+    seq: sequence(),
+    blockerId: uuid()
+      .notNull()
+      .references(() => members.id),
+    blockedId: uuid()
+      .notNull()
+      .references(() => members.id),
+    /** Set for a block made from a matrimonial profile, whose member must stay unnamed. */
+    profileId: uuid(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    check("blocks_not_self", sql`${table.blockerId} <> ${table.blockedId}`),
+    index().on(table.blockerId, table.blockedId),
+    index().on(table.blockedId, table.blockerId),
+  ],
+);

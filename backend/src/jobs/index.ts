@@ -1,0 +1,7 @@
+import { housekeepingJobs } from "./housekeeping.jobs";
+import { storesJobs } from "./stores.jobs";
+import { productsJobs } from "./products.jobs";
+import { pointsJobs } from "./points.jobs";
+import { accountJobs } from "./account.jobs";
+
+export const JOBS = [...housekeepingJobs, ...storesJobs, ...productsJobs, ...pointsJobs, ...accountJobs];

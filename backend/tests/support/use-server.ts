@@ -1,0 +1,9 @@
+import { after } from "node:test";
+import { startTestServer } from "./test-server";
+
+/** One server for a whole spec file: `const hub = await useServer()`. */
+export async function useServer(env = {}) {
+  const server = await startTestServer(env);
+  after(server.close);
+  return server;
+}
