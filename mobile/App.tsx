@@ -1,0 +1,23 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { StatusBar } from "expo-status-bar";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { persistOptions, queryClient } from "./src/api/query-client";
+import { DialogHost } from "./src/components/Dialog";
+import { ToastHost } from "./src/components/Toast";
+import { AppFrame } from "./src/device/AppFrame";
+import AppNavigator from "./src/navigation/AppNavigator";
+
+export default function App() {
+  return (
+    <AppFrame>
+      <SafeAreaProvider>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <StatusBar style="dark" />
+          <AppNavigator />
+          <DialogHost />
+          <ToastHost />
+        </PersistQueryClientProvider>
+      </SafeAreaProvider>
+    </AppFrame>
+  );
+}

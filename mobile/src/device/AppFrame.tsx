@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as AppFrame } from "react-native-gesture-handler";

@@ -1,0 +1,60 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Suspense, useEffect, useState, type ReactNode } from "react";
+import { useCommunity } from "../api/members.api";
+import { Loading } from "../components/QueryState";
+import { startTranslations } from "../i18n";
+import { useConnectionWatch } from "../live/use-connection-watch";
+import { useLiveUpdates } from "../live/use-live-updates";
+import ProfileSetupScreen from "../screens/Auth/ProfileSetupScreen";
+import SignInScreen from "../screens/Auth/SignInScreen";
+import { restoreSession, useSession } from "../store/session.store";
+import { navigationTheme } from "../theme/navigation";
+import { COMPANIONS, SCREENS } from "./areas";
+import HomeTabs from "./HomeTabs";
+import { linking } from "./linking";
+import { navigationRef } from "./navigation-ref";
+import type { AppParams } from "./types";
+
+const Stack = createNativeStackNavigator<AppParams>();
+
+const whileLoading = ({ children }: { children: ReactNode }) => <Suspense fallback={<Loading />}>{children}</Suspense>;
+
+function MemberServices() {
+  useLiveUpdates();
+  return COMPANIONS.map((Companion, index) => <Companion key={index} />);
+}
+
+export default function AppNavigator() {
+  const [ready, setReady] = useState(false);
+  const stage = useSession(({ session }) => (!session ? "signedOut" : session.hasProfile ? "member" : "newcomer"));
+  const communityName = useCommunity().data?.name;
+  useConnectionWatch();
+  useEffect(() => void Promise.allSettled([restoreSession(), startTranslations()]).then(() => setReady(true)), []);
+
+  if (!ready) return null;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: !!communityName, formatter: () => communityName ?? "" }}
+    >
+      {stage === "member" && <MemberServices />}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={whileLoading}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {stage === "signedOut" && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {stage === "newcomer" && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {stage === "member" && <Stack.Screen name="Home" component={HomeTabs} />}
+        <Stack.Group navigationKey={stage}>
+          {SCREENS.filter(([, { open }]) => open || stage === "member").map(([name, { screen }]) => (
+            <Stack.Screen key={name} name={name} component={screen} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

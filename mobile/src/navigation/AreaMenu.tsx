@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { MenuRow } from "../components/MenuRow";
+import type { ScreenEntry } from "./area";
+import { SCREENS } from "./areas";
+import { useAppNavigation } from "./hooks";
+import type { AppParams } from "./types";
+
+interface Props {
+  place: NonNullable<ScreenEntry["menu"]>["place"];
+  trailing?: Partial<Record<keyof AppParams, ReactNode>>;
+}
+
+/** The rows that the areas list for one menu. */
+export function AreaMenu({ place, trailing }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return SCREENS.flatMap(([name, { menu }]) => (menu?.place === place ? [{ name, ...menu }] : []))
+    .sort((a, b) => a.order - b.order)
+    .map(({ name, label }) => (
+      <MenuRow
+        key={name}
+        label={t(label)}
+        trailing={trailing?.[name]}
+        onPress={() => navigation.dispatch({ type: "NAVIGATE", payload: { name } })}
+      />
+    ));
+}

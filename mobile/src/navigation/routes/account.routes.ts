@@ -1,0 +1,5 @@
+import type { Area } from "../area";
+
+export type AccountParams = Record<never, undefined>;
+
+export const accountArea: Area<AccountParams> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from "../area";
+
+export type DirectoryParams = Record<never, undefined>;
+
+export const directoryArea: Area<DirectoryParams> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from "../area";
+
+export type OperationsParams = Record<never, undefined>;
+
+export const operationsArea: Area<OperationsParams> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from "../area";
+
+export type PointsParams = Record<never, undefined>;
+
+export const pointsArea: Area<PointsParams> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from "../area";
+
+export type ProductsParams = Record<never, undefined>;
+
+export const productsArea: Area<ProductsParams> = { screens: {} };

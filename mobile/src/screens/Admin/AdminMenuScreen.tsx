@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+import { Card } from "../../components/Card";
+import { Screen } from "../../components/Screen";
+import { AreaMenu } from "../../navigation/AreaMenu";
+
+export default function AdminMenuScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("me.admin")}>
+      <Card look="menu">
+        <AreaMenu place="admin" />
+      </Card>
+    </Screen>
+  );
+}

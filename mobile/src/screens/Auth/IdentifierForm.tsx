@@ -1,0 +1,59 @@
+import type { IdentifierInput, SignInMethod } from "@hub/contract/auth";
+import { email, phone } from "@hub/contract/fields";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { Button } from "../../components/Button";
+import { Choices } from "../../components/Chips";
+import { Column } from "../../components/Layout";
+import { ErrorNotice } from "../../components/Notice";
+import { FormText } from "../../forms/FormFields";
+import { useSchemaForm } from "../../forms/use-form";
+
+const SCHEMAS = { phone: z.object({ identifier: phone }), email: z.object({ identifier: email }) };
+const KEYBOARDS = { phone: "tel", email: "email" } as const;
+
+interface Props {
+  methods: SignInMethod[];
+  onSend: (to: IdentifierInput) => Promise<unknown>;
+}
+
+function MethodForm({ method, onSend }: { method: SignInMethod } & Pick<Props, "onSend">) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(SCHEMAS[method], { identifier: "" });
+  const send = form.submit(({ identifier }) => onSend({ [method]: identifier }));
+  return (
+    <>
+      <FormText
+        control={form.control}
+        name="identifier"
+        label={t(`common.${method}`)}
+        inputMode={KEYBOARDS[method]}
+        autoComplete={KEYBOARDS[method]}
+        autoCapitalize="none"
+        onSubmitEditing={send}
+      />
+      <ErrorNotice error={form.failure} onRetry={send} />
+      <Button label={t("auth.sendCode")} busy={form.busy} onPress={send} />
+    </>
+  );
+}
+
+/** Asks for the phone number or e-mail address that a code goes to. */
+export function IdentifierForm({ methods, onSend }: Props) {
+  const { t } = useTranslation();
+  const [method, setMethod] = useState(methods[0] ?? "email");
+  return (
+    <Column>
+      {methods.length > 1 && (
+        <Choices
+          label={t("auth.method")}
+          options={methods.map((value) => ({ value, label: t(`auth.${value}`) }))}
+          value={method}
+          onChange={setMethod}
+        />
+      )}
+      <MethodForm key={method} method={method} onSend={onSend} />
+    </Column>
+  );
+}
