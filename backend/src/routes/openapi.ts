@@ -32,7 +32,7 @@ export function describeApi(endpoints: Endpoint[]) {
       summary: endpoint.summary,
       "x-access": endpoint.access,
       security: endpoint.access === "open" ? [] : [{ bearer: [] }],
-      requestParams: { path: paramsSchemaOf(endpoint), query: endpoint.query },
+      requestParams: { path: paramsSchemaOf(endpoint), ...(endpoint.query && { query: endpoint.query }) },
       requestBody: requestBodyOf(endpoint),
       responses: { ...successOf(endpoint), default: { description: "Error", content: json(errorReply) } },
     };
