@@ -41,6 +41,66 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_not_self" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "content_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "content_items_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"language" text NOT NULL,
+	"sort" integer NOT NULL,
+	"source" text
+);
+--> statement-breakpoint
+CREATE TABLE "favourite_quotes" (
+	"member_id" uuid NOT NULL,
+	"quote_id" uuid NOT NULL,
+	CONSTRAINT "favourite_quotes_member_id_quote_id_pk" PRIMARY KEY("member_id","quote_id")
+);
+--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "quotes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"text" text NOT NULL,
+	"source" text,
+	"language" text NOT NULL,
+	"image_id" uuid,
+	CONSTRAINT "quotes_seq_unique" UNIQUE("seq")
+);
+--> statement-breakpoint
+CREATE TABLE "professionals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "professionals_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"member_id" uuid NOT NULL,
+	"profession" text NOT NULL,
+	"qualification" text NOT NULL,
+	"reg_no" text NOT NULL,
+	"city" text NOT NULL,
+	"phone" text NOT NULL,
+	"description" text NOT NULL,
+	"proof_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"reject_reason" text,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "professionals_memberId_unique" UNIQUE("member_id"),
+	CONSTRAINT "professionals_reason_if_rejected" CHECK (("professionals"."status" = 'rejected') = ("professionals"."reject_reason" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "sthanaks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sthanaks_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"city" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"contacts" jsonb NOT NULL,
+	CONSTRAINT "sthanaks_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "sthanaks_on_earth" CHECK (abs("sthanaks"."lat") <= 90 and abs("sthanaks"."lng") <= 180),
+	CONSTRAINT "sthanaks_lat_with_lng" CHECK ("sthanaks"."lng" is null or "sthanaks"."lat" is not null),
+	CONSTRAINT "sthanaks_lng_with_lat" CHECK ("sthanaks"."lat" is null or "sthanaks"."lng" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "members_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -101,6 +161,18 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_seq_unique" UNIQUE("seq"),
 	CONSTRAINT "products_price_positive" CHECK ("products"."price_minor" > 0),
 	CONSTRAINT "products_mrp_not_below_price" CHECK ("products"."mrp_minor" >= "products"."price_minor")
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"member_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"vihaar" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "store_plans" (
@@ -193,32 +265,67 @@ CREATE TABLE "uploads" (
 	"attached_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "vihaar_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "vihaar_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"current_place" text NOT NULL,
+	"next_place" text,
+	"from_date" date NOT NULL,
+	"to_date" date,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "vihaar_dates_in_order" CHECK ("vihaar_entries"."to_date" >= "vihaar_entries"."from_date")
+);
+--> statement-breakpoint
+CREATE TABLE "vihaar_follows" (
+	"member_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	CONSTRAINT "vihaar_follows_member_id_entry_id_pk" PRIMARY KEY("member_id","entry_id")
+);
+--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_members_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_members_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_quotes" ADD CONSTRAINT "favourite_quotes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_quotes" ADD CONSTRAINT "favourite_quotes_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "professionals" ADD CONSTRAINT "professionals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_subject_accounts_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_cards" ADD CONSTRAINT "membership_cards_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_plan_id_store_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."store_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_notes" ADD CONSTRAINT "audit_notes_entry_id_audit_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."audit_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_notes" ADD CONSTRAINT "audit_notes_about_member_id_members_id_fk" FOREIGN KEY ("about_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vihaar_follows" ADD CONSTRAINT "vihaar_follows_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vihaar_follows" ADD CONSTRAINT "vihaar_follows_entry_id_vihaar_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vihaar_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocker_id_blocked_id_index" ON "blocks" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "content_items_sort_seq_index" ON "content_items" USING btree ("sort","seq");--> statement-breakpoint
+CREATE INDEX "favourite_quotes_quote_id_index" ON "favourite_quotes" USING btree ("quote_id");--> statement-breakpoint
+CREATE INDEX "professionals_status_seq_index" ON "professionals" USING btree ("status","seq");--> statement-breakpoint
+CREATE INDEX "professionals_by_profession" ON "professionals" USING btree ("status",lower("profession"),"seq");--> statement-breakpoint
+CREATE INDEX "professionals_by_city" ON "professionals" USING btree ("status",lower("city"),"seq");--> statement-breakpoint
 CREATE INDEX "members_admins" ON "members" USING btree ("id") WHERE "members"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "membership_cards_valid_until_index" ON "membership_cards" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "point_entries_member_id_seq_index" ON "point_entries" USING btree ("member_id","seq");--> statement-breakpoint
 CREATE INDEX "point_entries_member_id_created_at_index" ON "point_entries" USING btree ("member_id","created_at");--> statement-breakpoint
 CREATE INDEX "products_store_id_seq_index" ON "products" USING btree ("store_id","seq");--> statement-breakpoint
+CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_member_id_index" ON "device_tokens" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "audit_notes_about_member_id_index" ON "audit_notes" USING btree ("about_member_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_member_id_seq_index" ON "notifications" USING btree ("member_id","seq");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("member_id") WHERE not "notifications"."read";--> statement-breakpoint
-CREATE INDEX "uploads_account_id_index" ON "uploads" USING btree ("account_id");
+CREATE INDEX "uploads_account_id_index" ON "uploads" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "vihaar_entries_updated_at_seq_index" ON "vihaar_entries" USING btree ("updated_at","seq");--> statement-breakpoint
+CREATE INDEX "vihaar_follows_entry_id_index" ON "vihaar_follows" USING btree ("entry_id");
