@@ -101,6 +101,40 @@ CREATE TABLE "sthanaks" (
 	CONSTRAINT "sthanaks_lng_with_lat" CHECK ("sthanaks"."lat" is null or "sthanaks"."lng" is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "matri_interests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "matri_interests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"from_member_id" uuid NOT NULL,
+	"to_member_id" uuid NOT NULL,
+	"from_profile_id" uuid,
+	"to_profile_id" uuid,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "matri_interests_not_self" CHECK ("matri_interests"."from_member_id" <> "matri_interests"."to_member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "matri_profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "matri_profiles_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"member_id" uuid NOT NULL,
+	"gender" text NOT NULL,
+	"dob" date NOT NULL,
+	"height_cm" integer NOT NULL,
+	"education" text NOT NULL,
+	"occupation" text NOT NULL,
+	"city" text NOT NULL,
+	"sect" text NOT NULL,
+	"about" text NOT NULL,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_by" text NOT NULL,
+	"contact_phone" text NOT NULL,
+	"review" text DEFAULT 'pending' NOT NULL,
+	"reject_reason" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "matri_profiles_memberId_unique" UNIQUE("member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "members_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -290,6 +324,11 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_members_id_fk" FOREIGN KE
 ALTER TABLE "favourite_quotes" ADD CONSTRAINT "favourite_quotes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_quotes" ADD CONSTRAINT "favourite_quotes_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "professionals" ADD CONSTRAINT "professionals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_from_member_id_members_id_fk" FOREIGN KEY ("from_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_to_member_id_members_id_fk" FOREIGN KEY ("to_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_from_profile_id_matri_profiles_id_fk" FOREIGN KEY ("from_profile_id") REFERENCES "public"."matri_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_to_profile_id_matri_profiles_id_fk" FOREIGN KEY ("to_profile_id") REFERENCES "public"."matri_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matri_profiles" ADD CONSTRAINT "matri_profiles_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_subject_accounts_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_cards" ADD CONSTRAINT "membership_cards_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +353,13 @@ CREATE INDEX "favourite_quotes_quote_id_index" ON "favourite_quotes" USING btree
 CREATE INDEX "professionals_status_seq_index" ON "professionals" USING btree ("status","seq");--> statement-breakpoint
 CREATE INDEX "professionals_by_profession" ON "professionals" USING btree ("status",lower("profession"),"seq");--> statement-breakpoint
 CREATE INDEX "professionals_by_city" ON "professionals" USING btree ("status",lower("city"),"seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "matri_interests_one_per_pair" ON "matri_interests" USING btree (least("from_member_id", "to_member_id"),greatest("from_member_id", "to_member_id")) WHERE "matri_interests"."status" = 'declined' or ("matri_interests"."from_profile_id" is not null and "matri_interests"."to_profile_id" is not null);--> statement-breakpoint
+CREATE INDEX "matri_interests_from_member_id_created_at_index" ON "matri_interests" USING btree ("from_member_id","created_at");--> statement-breakpoint
+CREATE INDEX "matri_interests_to_member_id_index" ON "matri_interests" USING btree ("to_member_id");--> statement-breakpoint
+CREATE INDEX "matri_interests_from_profile_id_seq_index" ON "matri_interests" USING btree ("from_profile_id","seq");--> statement-breakpoint
+CREATE INDEX "matri_interests_to_profile_id_seq_index" ON "matri_interests" USING btree ("to_profile_id","seq");--> statement-breakpoint
+CREATE INDEX "matri_profiles_browse" ON "matri_profiles" USING btree ("review","gender","seq");--> statement-breakpoint
+CREATE INDEX "matri_profiles_by_city" ON "matri_profiles" USING btree (lower("city"),"gender","seq");--> statement-breakpoint
 CREATE INDEX "members_admins" ON "members" USING btree ("id") WHERE "members"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "membership_cards_valid_until_index" ON "membership_cards" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "point_entries_member_id_seq_index" ON "point_entries" USING btree ("member_id","seq");--> statement-breakpoint
