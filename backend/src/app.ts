@@ -5,6 +5,7 @@ import { ApiError } from "./api-error";
 import type { Context } from "./context";
 import { replyWithError } from "./middleware/error.middleware";
 import { guardFixedCode } from "./middleware/loopback.middleware";
+import { warnOfUntrustedProxy } from "./middleware/proxy.middleware";
 import { logRequests } from "./middleware/request-log.middleware";
 import { ROUTES } from "./routes";
 import { mediaFiles } from "./routes/media.routes";
@@ -12,7 +13,12 @@ import { describeApi } from "./routes/openapi";
 import { webApp } from "./routes/web-app.routes";
 
 export function createApp(ctx: Context): Express {
-  const app = express().set("etag", false);
+  const { mode, TRUSTED_PROXIES = [], CORS_ORIGINS, SENTRY_DSN } = ctx.settings;
+  const crashReportOrigins = SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [];
+  const app = express()
+    .set("etag", false)
+    .set("trust proxy", TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES);
+  if (mode === "serve") app.use(warnOfUntrustedProxy(ctx.log));
   if (ctx.log.isLevelEnabled("info")) app.use(logRequests(ctx.log));
   app.use(
     guardFixedCode(ctx.settings),
@@ -21,12 +27,12 @@ export function createApp(ctx: Context): Express {
       contentSecurityPolicy: {
         directives: {
           imgSrc: ["'self'", "data:", "blob:"],
-          connectSrc: ["'self'", "data:", "blob:"],
+          connectSrc: ["'self'", "data:", "blob:", ...crashReportOrigins],
           upgradeInsecureRequests: null,
         },
       },
     }),
-    cors({ origin: ctx.settings.mode === "local", exposedHeaders: ["Retry-After", "Content-Disposition"] }),
+    cors({ origin: CORS_ORIGINS ?? mode === "local", exposedHeaders: ["Retry-After", "Content-Disposition"] }),
   );
 
   for (const { endpoint, handlerFor } of ROUTES) app[endpoint.method](endpoint.path, handlerFor(ctx));

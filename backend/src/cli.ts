@@ -1,21 +1,35 @@
+#!/usr/bin/env node
 import { config } from "dotenv";
-import { fixedCodeOf, readSettings } from "./config/settings";
+import manifest from "../../package.json" with { type: "json" };
+import { run } from "./commands/run";
+import { readSettings } from "./config/settings";
 import { StartupError } from "./config/startup-error";
-import { startServer } from "./server";
 
-async function runLocal(): Promise<void> {
+const HELP = `Usage: community-hub <command>
+
+Commands:
+  local            Try it on this computer, with an embedded database and sample data
+  serve            Run it for a real community, on PostgreSQL
+
+Options:
+  -h, --help       Show this help
+  -v, --version    Show the version
+
+Settings come from the environment, or from a .env file in the current folder.
+They are listed in docs/settings.md, and \`serve\` names any that it lacks.`;
+
+async function main(words: string[]): Promise<void> {
+  if (words.includes("--help") || words.includes("-h")) return console.log(HELP);
+  if (words.includes("--version") || words.includes("-v")) return console.log(manifest.version);
+
   config({ quiet: true });
-  const settings = readSettings("local", process.env);
-  const server = await startServer(settings);
-  const code = fixedCodeOf(settings);
-  console.log(`${settings.COMMUNITY_NAME} is ready: http://${settings.HOST}:${server.port}/app`);
-  console.log(`Sign in with any phone number or e-mail. ${code ? `The code is ${code}.` : "Codes are printed here."}`);
-  console.log(`Admin: ${settings.ADMIN_IDENTIFIERS.join(", ")}`);
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.once(signal, () => void server.close().then(() => process.exit()));
+  const [command] = words;
+  if (words.length === 1 && (command === "local" || command === "serve"))
+    return run(readSettings(command, process.env));
+  throw new StartupError(command ? `Not understood: ${words.join(" ")}\n\n${HELP}` : HELP);
 }
 
-await runLocal().catch((error: unknown) => {
+await main(process.argv.slice(2)).catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);
 });

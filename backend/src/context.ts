@@ -1,4 +1,5 @@
 import type { Logger } from "pino";
+import type { Channels } from "./adapters/codes/channels";
 import type { CodeSender } from "./adapters/codes/code-sender";
 import type { MediaStore } from "./adapters/media/media-store";
 import type { Keys } from "./config/keys";
@@ -20,6 +21,7 @@ export interface Context {
   log: Logger;
   media: MediaStore;
   codes: CodeSender;
+  channels: Channels;
   limits: RateLimits;
 }
 

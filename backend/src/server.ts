@@ -1,21 +1,22 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
-import { join } from "node:path";
+import type { Logger } from "pino";
+import { channelSender } from "./adapters/codes/channel-sender";
+import { openChannels } from "./adapters/codes/channels";
 import { terminalSender } from "./adapters/codes/terminal-sender";
-import { diskStore } from "./adapters/media/disk-store";
+import { openMediaStore } from "./adapters/media/media-store";
 import { openSocketHub } from "./adapters/realtime/socket-hub";
 import { createApp } from "./app";
-import { localSecret, lockDataDir } from "./config/data-dir";
+import { localSecret } from "./config/data-dir";
 import { deriveKeys } from "./config/keys";
 import { createLogger } from "./config/logger";
 import type { Settings } from "./config/settings";
 import type { Clock, Context } from "./context";
-import { openDatabase } from "./db/database";
+import { adoptDatabase } from "./db/compatibility";
+import { openDatabase, type Database } from "./db/database";
+import { drain, listen } from "./http-server";
 import { JOBS } from "./jobs";
 import type { Job } from "./jobs/job";
 import { startScheduler } from "./jobs/scheduler";
-import { loadSamples } from "./samples";
 import { loadStarterContent } from "./services/dharma/starter-content.service";
 import { createRateLimits } from "./services/rate-limits.service";
 
@@ -30,6 +31,23 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+async function createContext(settings: Settings, database: Database, log: Logger, clock: Clock): Promise<Context> {
+  const keys = deriveKeys(settings.SECRET_KEY ?? (await localSecret(settings.DATA_DIR)));
+  const channels = await openChannels(settings);
+  return {
+    db: database.db,
+    transactional: false,
+    clock,
+    settings,
+    keys,
+    log,
+    media: await openMediaStore(settings),
+    codes: settings.mode === "local" ? terminalSender(settings) : channelSender(settings, channels),
+    channels,
+    limits: createRateLimits(database, settings, keys),
+  };
+}
+
 export async function startServer(
   settings: Settings,
   { clock = { now: () => new Date() }, jobs = JOBS }: ServerOptions = {},
@@ -40,33 +58,23 @@ export async function startServer(
   }
 
   try {
-    closers.push(await lockDataDir(settings.DATA_DIR));
     const log = createLogger(settings);
-    const keys = deriveKeys(await localSecret(settings.DATA_DIR));
     const database = await openDatabase(settings, log);
     closers.push(database.close);
-    await database.migrate();
 
-    const ctx: Context = {
-      db: database.db,
-      transactional: false,
-      clock,
-      settings,
-      keys,
-      log,
-      media: diskStore(join(settings.DATA_DIR, "media")),
-      codes: terminalSender(settings),
-      limits: createRateLimits(database, settings, keys),
-    };
-    await loadStarterContent(ctx);
-    if (settings.SAMPLE_DATA) await loadSamples(ctx);
-    if (jobs.length > 0) closers.push(await startScheduler(ctx, database, jobs));
+    const ctx = await database.exclusively(async () => {
+      await adoptDatabase(database, settings.mode);
+      const ctx = await createContext(settings, database, log, clock);
+      await loadStarterContent(ctx);
+      if (settings.SAMPLE_DATA) await (await import("./samples")).loadSamples(ctx);
+      if (jobs.length > 0) closers.push(await startScheduler(ctx, database, jobs));
+      return ctx;
+    });
 
     const server = createServer(createApp(ctx));
-    closers.push(() => new Promise((resolve) => server.close(resolve).closeAllConnections()));
+    closers.push(() => drain(server));
     closers.push(await openSocketHub(ctx, database, server));
-    await once(server.listen(settings.PORT, settings.HOST), "listening");
-    return { ctx, port: (server.address() as AddressInfo).port, close };
+    return { ctx, port: await listen(server, settings), close };
   } catch (error) {
     await close();
     throw error;

@@ -15,6 +15,8 @@ export const community = z.object({
   minMemberAge: z.number(),
   paymentProvider: z.enum(["test", "upi"]),
   purchasePlatforms: z.array(z.enum(PLATFORMS)),
+  /** Where the app sends crash reports. Without it, none are sent. */
+  crashReportDsn: z.string().nullable(),
 });
 export type Community = z.output<typeof community>;
 

@@ -13,5 +13,5 @@ function describeError(error: unknown) {
   return { type: error.constructor.name, code, constraint, frames };
 }
 
-export const createLogger = ({ LOG_LEVEL }: Settings) =>
+export const createLogger = ({ LOG_LEVEL }: Pick<Settings, "LOG_LEVEL">) =>
   pino({ level: LOG_LEVEL, base: { pid: process.pid }, serializers: { error: describeError } });

@@ -16,6 +16,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
     db,
     query: (text, values) => (values?.length ? client.query(text, values) : runScript(text)),
     listen: async (channel, { onMessage }) => void (await client.listen(channel, onMessage)),
+    exclusively: (work) => work(),
     migrate: () => migrate(db, { migrationsFolder: MIGRATIONS_DIR }),
     close: () => client.close(),
   };

@@ -3,20 +3,19 @@ import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { z } from "zod";
 import { ApiError, invalidFields } from "../api-error";
-import { databaseErrorOf } from "../db/errors";
+import { isOutage } from "../outage";
 
 /** How Express and its body parser report a request that they could not read. */
 const unreadableRequest = z.object({ status: z.number().min(400).max(499), type: z.string().optional() });
 
-/** Connection failures, a database that is stopping or full, and a disk that cannot be written. */
-const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EACCES|EROFS|ENOSPC)/;
+const OUTAGE_RETRY_SECONDS = 5;
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   const unreadable = unreadableRequest.safeParse(error).data;
   if (unreadable?.status === 413) return new ApiError("TOO_LARGE", { limit: "100 kB" });
   if (unreadable) return invalidFields(unreadable.type ? { body: problem("notJson") } : { url: problem("invalid") });
-  return new ApiError(OUTAGE_CODE.test(databaseErrorOf(error).code ?? "") ? "UNAVAILABLE" : "INTERNAL");
+  return new ApiError(isOutage(error) ? "UNAVAILABLE" : "INTERNAL");
 }
 
 /** The one exit for every error. */
@@ -27,5 +26,6 @@ export const replyWithError =
     if (status >= 500) log.error({ error, method: request.method, path: request.path }, "request failed");
     if (response.headersSent) return void response.destroy();
     if (status === 429) response.set("Retry-After", String(reply.details?.seconds));
+    if (status === 503) response.set("Retry-After", String(OUTAGE_RETRY_SECONDS));
     response.status(status).json(reply);
   };

@@ -1,7 +1,8 @@
 import type { IncomingHttpHeaders } from "node:http";
 import type { RequestHandler } from "express";
 import { ApiError } from "../api-error";
-import { fixedCodeOf, isLoopback, type Settings } from "../config/settings";
+import { isLoopback } from "../config/loopback";
+import { fixedCodeOf, type Settings } from "../config/settings";
 
 const FORWARDING_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|cf-connecting-ip|true-client-ip)$/;
 

@@ -1,3 +1,5 @@
+import { isIPv6 } from "node:net";
+import ipaddr from "ipaddr.js";
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { ApiError } from "../api-error";
 import { keyedHash, type Keys } from "../config/keys";
@@ -10,6 +12,13 @@ export interface RateLimit {
   seconds: number;
   /** Counted in the database, across instances. Use such a limit outside any transaction. */
   shared?: boolean;
+}
+
+/** An IPv6 subscriber holds a whole /64, and could take a new address for each request. */
+function subscriberOf(who: string): string {
+  if (!isIPv6(who)) return who;
+  const address = ipaddr.process(who);
+  return address.kind() === "ipv4" ? address.toString() : address.toByteArray().slice(0, 8).join(":");
 }
 
 export function createRateLimits(database: Database, settings: Settings, keys: Keys) {
@@ -37,7 +46,8 @@ export function createRateLimits(database: Database, settings: Settings, keys: K
     return limiter;
   }
 
-  const keyOf = (limit: RateLimit, who: string) => (limit.shared ? keyedHash(keys.identifiers, who) : who);
+  const keyOf = (limit: RateLimit, who: string) =>
+    limit.shared ? keyedHash(keys.identifiers, subscriberOf(who)) : subscriberOf(who);
 
   return {
     /** Counts one use, and refuses it past the limit. */

@@ -18,4 +18,5 @@ export const describeCommunity = ({ settings, codes }: Context): Community => ({
   minMemberAge: settings.MIN_MEMBER_AGE,
   paymentProvider: settings.PAYMENT_PROVIDER,
   purchasePlatforms: settings.PURCHASE_PLATFORMS,
+  crashReportDsn: settings.SENTRY_DSN ?? null,
 });

@@ -1,5 +1,6 @@
-import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { existsSync } from "node:fs";
+import { mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { dirname, join, relative, sep } from "node:path";
 import type { MediaStore } from "./media-store";
 
 export const diskStore = (folder: string): MediaStore => ({
@@ -13,4 +14,10 @@ export const diskStore = (folder: string): MediaStore => ({
       error.code === "ENOENT" ? null : Promise.reject(error),
     ),
   remove: (key) => rm(join(folder, key), { force: true }),
+  async keys() {
+    const entries = existsSync(folder) ? await readdir(folder, { recursive: true, withFileTypes: true }) : [];
+    return entries
+      .filter((entry) => entry.isFile())
+      .map(({ parentPath, name }) => relative(folder, join(parentPath, name)).replaceAll(sep, "/"));
+  },
 });

@@ -6,6 +6,7 @@ import { keyedHash, matchesHash } from "../../config/keys";
 import { fixedCodeOf } from "../../config/settings";
 import type { Context } from "../../context";
 import { oneTimeCodes } from "../../db/schema/auth.schema";
+import { smsReaches, takeSms } from "../sms-budget.service";
 import { identifiersOf } from "./identifiers";
 
 const CODE_LIFE_MS = 10 * 60 * 1000;
@@ -26,15 +27,32 @@ interface CodeRequest {
 const keyOf = (ctx: Context, { purpose, to }: CodeRequest) =>
   keyedHash(ctx.keys.codes, [purpose, ...identifiersOf(to)].join(" "));
 
+async function deliver(ctx: Context, to: IdentifierInput, code: string): Promise<void> {
+  if (to.phone && !(await takeSms(ctx, "code"))) throw new ApiError("SMS_LIMIT_REACHED");
+  await ctx.codes.send(to, code).catch((error: unknown) => {
+    ctx.log.error({ error, method: to.phone ? "phone" : "email" }, "code not sent");
+    throw new ApiError("CODE_NOT_SENT");
+  });
+}
+
 /** Call it outside any transaction. */
 export async function sendCode(ctx: Context, request: CodeRequest): Promise<{ resendAfterSeconds: number }> {
   const identifier = identifiersOf(request.to).join();
+  const { phone } = request.to;
+  if (!ctx.codes.methods.includes(phone ? "phone" : "email"))
+    throw new ApiError(phone ? "SMS_NOT_OFFERED" : "EMAIL_NOT_OFFERED");
+  if (phone && !smsReaches(ctx, phone)) throw new ApiError("SMS_COUNTRY_NOT_SERVED");
   await ctx.limits.consume(SENDS_BY_ADDRESS, request.address);
   await ctx.limits.consume(SEND_GAP, identifier);
   await ctx.limits.consume(SENDS_BY_IDENTIFIER, identifier);
 
   const key = keyOf(ctx, request);
   const code = fixedCodeOf(ctx.settings) ?? String(randomInt(1_000_000)).padStart(6, "0");
+  // Sent before it is stored: after a failed send, the earlier code stands and there is no new one to guess at.
+  await deliver(ctx, request.to, code).catch(async (error: unknown) => {
+    await Promise.all([SEND_GAP, SENDS_BY_IDENTIFIER].map((limit) => ctx.limits.refund(limit, identifier)));
+    throw error;
+  });
   const fresh = {
     codeHash: keyedHash(ctx.keys.codes, key + code),
     tries: 0,
@@ -44,7 +62,6 @@ export async function sendCode(ctx: Context, request: CodeRequest): Promise<{ re
     .insert(oneTimeCodes)
     .values({ key, ...fresh })
     .onConflictDoUpdate({ target: oneTimeCodes.key, set: fresh });
-  await ctx.codes.send(request.to, code);
   return { resendAfterSeconds: RESEND_AFTER_SECONDS };
 }
 

@@ -4,6 +4,12 @@ import type { Translated } from "../languages";
 
 export const operations: Translated<typeof english.operations> = {};
 
-export const operationsErrors: Record<keyof typeof contract.operationsErrors, string> = {};
+export const operationsErrors: Record<keyof typeof contract.operationsErrors, string> = {
+  SMS_NOT_OFFERED: "આ સમાજ SMSથી કોડ મોકલતો નથી. તમારું ઈ-મેલ સરનામું વાપરો.",
+  EMAIL_NOT_OFFERED: "આ સમાજ ઈ-મેલથી કોડ મોકલતો નથી. તમારો ફોન નંબર વાપરો.",
+  SMS_COUNTRY_NOT_SERVED: "આ દેશમાં SMSથી કોડ મોકલી શકાતો નથી. ઈ-મેલ વાપરો, અથવા સમાજના કાર્યાલયનો સંપર્ક કરો.",
+  SMS_LIMIT_REACHED: "આજે SMSથી વધુ કોડ મોકલી શકાશે નહીં. ઈ-મેલ વાપરો, અથવા કાલે ફરી પ્રયાસ કરો.",
+  CODE_NOT_SENT: "કોડ મોકલી શકાયો નહીં. જે લખ્યું છે તે તપાસો અને ફરી પ્રયાસ કરો.",
+};
 
 export const operationsProblems: Record<keyof typeof contract.operationsProblems, string> = {};
