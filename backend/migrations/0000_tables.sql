@@ -38,6 +38,7 @@ CREATE TABLE "blocks" (
 	"blocked_id" uuid NOT NULL,
 	"profile_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_once_each" UNIQUE NULLS NOT DISTINCT("blocker_id","blocked_id","profile_id"),
 	CONSTRAINT "blocks_not_self" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
 );
 --> statement-breakpoint
@@ -99,6 +100,36 @@ CREATE TABLE "sthanaks" (
 	CONSTRAINT "sthanaks_on_earth" CHECK (abs("sthanaks"."lat") <= 90 and abs("sthanaks"."lng") <= 180),
 	CONSTRAINT "sthanaks_lat_with_lng" CHECK ("sthanaks"."lng" is null or "sthanaks"."lat" is not null),
 	CONSTRAINT "sthanaks_lng_with_lat" CHECK ("sthanaks"."lat" is null or "sthanaks"."lng" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "comments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"post_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "likes_member_id_post_id_pk" PRIMARY KEY("member_id","post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "posts_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"image_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "posts_counts_not_negative" CHECK ("posts"."like_count" >= 0 and "posts"."comment_count" >= 0),
+	CONSTRAINT "posts_at_most_four_images" CHECK (cardinality("posts"."image_ids") <= 4)
 );
 --> statement-breakpoint
 CREATE TABLE "matri_interests" (
@@ -207,6 +238,19 @@ CREATE TABLE "device_tokens" (
 CREATE TABLE "notification_settings" (
 	"member_id" uuid PRIMARY KEY NOT NULL,
 	"vihaar" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reports_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"reporter_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_once_each" UNIQUE("reporter_id","target_type","target_id")
 );
 --> statement-breakpoint
 CREATE TABLE "store_plans" (
@@ -324,6 +368,11 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_members_id_fk" FOREIGN KE
 ALTER TABLE "favourite_quotes" ADD CONSTRAINT "favourite_quotes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_quotes" ADD CONSTRAINT "favourite_quotes_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "professionals" ADD CONSTRAINT "professionals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_from_member_id_members_id_fk" FOREIGN KEY ("from_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_to_member_id_members_id_fk" FOREIGN KEY ("to_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_from_profile_id_matri_profiles_id_fk" FOREIGN KEY ("from_profile_id") REFERENCES "public"."matri_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -336,6 +385,8 @@ ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN K
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_plan_id_store_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."store_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,13 +397,16 @@ ALTER TABLE "vihaar_follows" ADD CONSTRAINT "vihaar_follows_member_id_members_id
 ALTER TABLE "vihaar_follows" ADD CONSTRAINT "vihaar_follows_entry_id_vihaar_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vihaar_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
-CREATE INDEX "blocks_blocker_id_blocked_id_index" ON "blocks" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "content_items_sort_seq_index" ON "content_items" USING btree ("sort","seq");--> statement-breakpoint
 CREATE INDEX "favourite_quotes_quote_id_index" ON "favourite_quotes" USING btree ("quote_id");--> statement-breakpoint
 CREATE INDEX "professionals_status_seq_index" ON "professionals" USING btree ("status","seq");--> statement-breakpoint
 CREATE INDEX "professionals_by_profession" ON "professionals" USING btree ("status",lower("profession"),"seq");--> statement-breakpoint
 CREATE INDEX "professionals_by_city" ON "professionals" USING btree ("status",lower("city"),"seq");--> statement-breakpoint
+CREATE INDEX "comments_post_id_seq_index" ON "comments" USING btree ("post_id","seq");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_feed" ON "posts" USING btree ("seq") WHERE "posts"."status" = 'visible';--> statement-breakpoint
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "matri_interests_one_per_pair" ON "matri_interests" USING btree (least("from_member_id", "to_member_id"),greatest("from_member_id", "to_member_id")) WHERE "matri_interests"."status" = 'declined' or ("matri_interests"."from_profile_id" is not null and "matri_interests"."to_profile_id" is not null);--> statement-breakpoint
 CREATE INDEX "matri_interests_from_member_id_created_at_index" ON "matri_interests" USING btree ("from_member_id","created_at");--> statement-breakpoint
 CREATE INDEX "matri_interests_to_member_id_index" ON "matri_interests" USING btree ("to_member_id");--> statement-breakpoint
@@ -367,6 +421,8 @@ CREATE INDEX "point_entries_member_id_created_at_index" ON "point_entries" USING
 CREATE INDEX "products_store_id_seq_index" ON "products" USING btree ("store_id","seq");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_member_id_index" ON "device_tokens" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("target_id","seq") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "audit_notes_about_member_id_index" ON "audit_notes" USING btree ("about_member_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgTable, uuid } from "drizzle-orm/pg-core";
+import { check, index, pgTable, unique, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId, sequence } from "../columns";
 import { members } from "./members.schema";
 
@@ -20,7 +20,8 @@ export const blocks = pgTable(
   },
   (table) => [
     check("blocks_not_self", sql`${table.blockerId} <> ${table.blockedId}`),
-    index().on(table.blockerId, table.blockedId),
+    // One row for the member and one for each profile: merging them would tell whose profile it is.
+    unique("blocks_once_each").on(table.blockerId, table.blockedId, table.profileId).nullsNotDistinct(),
     index().on(table.blockedId, table.blockerId),
   ],
 );

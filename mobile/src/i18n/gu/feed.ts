@@ -2,8 +2,154 @@ import type * as contract from "@hub/contract/errors/feed.errors";
 import type * as english from "../en/feed";
 import type { Translated } from "../languages";
 
-export const feed: Translated<typeof english.feed> = {};
+export const feed: Translated<typeof english.feed> = {
+  empty: "હજી કોઈ પોસ્ટ નથી — પહેલી પોસ્ટ તમે લખો",
+  write: "પોસ્ટ લખો",
+  newPosts: "નવી પોસ્ટ જુઓ",
+  deletedMember: "દૂર થયેલ સભ્ય",
+  post: {
+    title: "પોસ્ટ",
+    options: "{{name}}ની પોસ્ટના વિકલ્પો",
+    like: "પસંદ કરો",
+    likes_one: "{{count}} પસંદ",
+    likes_other: "{{count}} પસંદ",
+    addLike: "આ પોસ્ટ પસંદ કરો: {{likes}}",
+    removeLike: "તમારી પસંદ પાછી લો: {{likes}}",
+    comment: "ટિપ્પણી કરો",
+    comments_one: "{{count}} ટિપ્પણી",
+    comments_other: "{{count}} ટિપ્પણીઓ",
+    readAll: "આખી પોસ્ટ વાંચો",
+    delete: "પોસ્ટ કાઢી નાખો",
+    deleteQuestion: "આ પોસ્ટ કાઢી નાખવી છે?",
+    deleteEffect: "તેના ફોટા અને ટિપ્પણીઓ પણ નીકળી જશે. તમારા પોઇન્ટ રહેશે.",
+    deleted: "પોસ્ટ કાઢી નાખી",
+    removed: "સંચાલકે તમારી એક પોસ્ટ દૂર કરી. કારણ: {{reason}}",
+  },
+  comment: {
+    options: "{{name}}ની ટિપ્પણીના વિકલ્પો",
+    empty: "હજી કોઈ ટિપ્પણી નથી. પહેલી ટિપ્પણી નીચે લખો.",
+    field: "તમારી ટિપ્પણી",
+    send: "મોકલો",
+    added: "ટિપ્પણી ઉમેરાઈ",
+    delete: "ટિપ્પણી કાઢી નાખો",
+    deleteQuestion: "આ ટિપ્પણી કાઢી નાખવી છે?",
+    deleteEffect: "તે પાછી લાવી શકાશે નહીં. તમારા પોઇન્ટ રહેશે.",
+    deleted: "ટિપ્પણી કાઢી નાખી",
+    removed: "સંચાલકે તમારી એક ટિપ્પણી દૂર કરી. કારણ: {{reason}}",
+  },
+  photo: {
+    open: "ફોટો {{number}} ખોલો",
+    position: "{{total}}માંથી ફોટો {{number}}",
+    previous: "પાછલો ફોટો",
+    next: "આગળનો ફોટો",
+  },
+  composer: {
+    title: "નવી પોસ્ટ",
+    body: "તમે શું જણાવવા માંગો છો?",
+    length: "{{max}}માંથી {{used}} અક્ષર",
+    photos: "ફોટા (વધુમાં વધુ {{max}})",
+    draftKept: "પોસ્ટ કરો ત્યાં સુધી તમારો ડ્રાફ્ટ આ ડિવાઇસ પર રહેશે.",
+    publish: "પોસ્ટ કરો",
+    alreadyPosted:
+      "આ ડ્રાફ્ટ તમારા છેલ્લા ફેરફાર પહેલાં જ પોસ્ટ થઈ ગયો હતો. તે ફીડમાં મળશે. બીજી પોસ્ટ જોઈતી હોય તો જ ફરી પોસ્ટ કરો.",
+  },
+  guidelines: {
+    title: "તમારી પહેલી પોસ્ટ પહેલાં",
+    summary:
+      "તમારી પોસ્ટ દરેક સભ્ય વાંચી શકે છે. દરેક વ્યક્તિ અને દરેક સંપ્રદાય પ્રત્યે આદરથી લખો, અને કોઈની અંગત વિગતો ન મૂકો. સમુદાયની માર્ગદર્શિકાનો ભંગ કરતી પોસ્ટ સંચાલકો દૂર કરે છે.",
+    read: "માર્ગદર્શિકા વાંચો",
+    accept: "સ્વીકારીને પોસ્ટ કરો",
+  },
+  report: {
+    button: "ફરિયાદ કરો",
+    titles: {
+      post: "આ પોસ્ટની ફરિયાદ",
+      comment: "આ ટિપ્પણીની ફરિયાદ",
+      matri_profile: "આ પ્રોફાઇલની ફરિયાદ",
+      store: "આ દુકાનની ફરિયાદ",
+      product: "આ વસ્તુની ફરિયાદ",
+    },
+    message: "તમારી ફરિયાદ અને તમારું નામ ફક્ત સંચાલકો જુએ છે.",
+    reason: "શું ખોટું છે?",
+    send: "ફરિયાદ મોકલો",
+    thanks: "આભાર. તમારી ફરિયાદ સંચાલકો સુધી પહોંચી ગઈ છે.",
+  },
+  blocks: {
+    title: "બ્લૉક કરેલા સભ્યો",
+    empty: "તમે કોઈને બ્લૉક કર્યા નથી. કોઈની પોસ્ટ, ટિપ્પણી કે લગ્ન પ્રોફાઇલ પરથી તેમને બ્લૉક કરી શકો છો.",
+    blockNamed: "{{name}}ને બ્લૉક કરો",
+    memberQuestion: "આ સભ્યને બ્લૉક કરવા છે?",
+    profileQuestion: "આ પ્રોફાઇલ બ્લૉક કરવી છે?",
+    effect:
+      "તમને બંનેને એકબીજાની પોસ્ટ, ટિપ્પણીઓ અને લગ્ન પ્રોફાઇલ નહીં દેખાય. તેમને જાણ નહીં થાય. “હું”માં “બ્લૉક કરેલા સભ્યો”માંથી આ પાછું લઈ શકો છો.",
+    block: "બ્લૉક કરો",
+    blocked: "બ્લૉક કર્યા",
+    profile: "એક લગ્ન પ્રોફાઇલ",
+    since: "{{date}}ના રોજ બ્લૉક કર્યા",
+    unblock: "અનબ્લૉક કરો",
+    unblockNamed: "{{name}}ને અનબ્લૉક કરો",
+    unblocked: "અનબ્લૉક કર્યા",
+  },
+  queue: {
+    title: "ફરિયાદો",
+    empty: "કોઈ ફરિયાદ બાકી નથી. નવી ફરિયાદો અહીં દેખાશે.",
+    opened: "એક સભ્યની ફરિયાદ સંચાલકની રાહ જુએ છે.",
+    kinds: {
+      post: "પોસ્ટ",
+      comment: "ટિપ્પણી",
+      matri_profile: "લગ્ન પ્રોફાઇલ",
+      store: "દુકાન",
+      product: "વસ્તુ",
+    },
+    hidden: "તમારા નિર્ણય સુધી છુપાવેલી છે",
+    suspended: "સભ્ય સસ્પેન્ડ",
+    gone: "તેના માલિકે તે પહેલેથી કાઢી નાખ્યું છે.",
+    reports_one: "{{count}} ફરિયાદ",
+    reports_other: "{{count}} ફરિયાદો",
+    remove: "દૂર કરો",
+    removeQuestion: "આ દૂર કરવું છે?",
+    removeEffects: {
+      post: "પોસ્ટ કાયમ માટે નીકળી જશે અને તેના પોઇન્ટ પાછા લેવાશે.",
+      comment: "ટિપ્પણી કાયમ માટે નીકળી જશે અને તેના પોઇન્ટ પાછા લેવાશે.",
+      matri_profile: "બીજા સભ્યોને આ પ્રોફાઇલ નહીં દેખાય.",
+      store: "સંચાલક ફરી ચાલુ ન કરે ત્યાં સુધી દુકાન સસ્પેન્ડ રહેશે.",
+      product: "વસ્તુ બજારમાંથી નીકળી જશે.",
+    },
+    removeReason: "કારણ (માલિક આ વાંચશે)",
+    removed: "દૂર કર્યું",
+    dismiss: "ફગાવી દો",
+    dismissQuestion: "આ ફરિયાદો ફગાવી દેવી છે?",
+    dismissEffect: "જેની ફરિયાદ થઈ તે રહેશે, અને છુપાવેલી પોસ્ટ ફરી દેખાશે. આ ફરિયાદો ફરી નહીં ગણાય.",
+    dismissed: "ફરિયાદો ફગાવી દીધી",
+  },
+  suspend: {
+    button: "સભ્યને સસ્પેન્ડ કરો",
+    question: "આ સભ્યને સસ્પેન્ડ કરવા છે?",
+    effect:
+      "તેઓ સાઇન આઉટ થશે અને સાઇન ઇન નહીં કરી શકે. સંચાલક ફરી ચાલુ ન કરે ત્યાં સુધી તેમની પોસ્ટ, ટિપ્પણીઓ, દુકાન અને પ્રોફાઇલ છુપાયેલી રહેશે.",
+    confirm: "સસ્પેન્ડ કરો",
+    done: "સભ્ય સસ્પેન્ડ છે.",
+  },
+  restore: {
+    button: "સભ્યપદ ફરી ચાલુ કરો",
+    question: "આ સભ્યપદ ફરી ચાલુ કરવું છે?",
+    effect: "તેઓ ફરી સાઇન ઇન કરી શકશે અને તેમની સામગ્રી ફરી દેખાશે.",
+    confirm: "ફરી ચાલુ કરો",
+    done: "સભ્યપદ ફરી ચાલુ થયું.",
+  },
+  audit: {
+    report_actioned: "ફરિયાદ થયેલી સામગ્રી દૂર કરી",
+    report_dismissed: "ફરિયાદો ફગાવી",
+    member_suspended: "સભ્યને સસ્પેન્ડ કર્યા",
+    member_restored: "સભ્યપદ ફરી ચાલુ કર્યું",
+  },
+};
 
-export const feedErrors: Record<keyof typeof contract.feedErrors, string> = {};
+export const feedErrors: Record<keyof typeof contract.feedErrors, string> = {
+  CANNOT_SUSPEND_SELF: "તમે તમારું પોતાનું ખાતું સસ્પેન્ડ કરી શકતા નથી.",
+};
 
-export const feedProblems: Record<keyof typeof contract.feedProblems, string> = {};
+export const feedProblems: Record<keyof typeof contract.feedProblems, string> = {
+  memberOrProfile: "સભ્ય કે લગ્ન પ્રોફાઇલમાંથી એક આપો.",
+  cannotBlockSelf: "તમે પોતાને બ્લૉક કરી શકતા નથી.",
+};

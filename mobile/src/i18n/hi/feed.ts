@@ -2,8 +2,154 @@ import type * as contract from "@hub/contract/errors/feed.errors";
 import type * as english from "../en/feed";
 import type { Translated } from "../languages";
 
-export const feed: Translated<typeof english.feed> = {};
+export const feed: Translated<typeof english.feed> = {
+  empty: "अभी कोई पोस्ट नहीं — पहली पोस्ट आप लिखें",
+  write: "पोस्ट लिखें",
+  newPosts: "नई पोस्ट देखें",
+  deletedMember: "हटाया गया सदस्य",
+  post: {
+    title: "पोस्ट",
+    options: "{{name}} की पोस्ट के विकल्प",
+    like: "पसंद करें",
+    likes_one: "{{count}} पसंद",
+    likes_other: "{{count}} पसंद",
+    addLike: "यह पोस्ट पसंद करें: {{likes}}",
+    removeLike: "अपनी पसंद वापस लें: {{likes}}",
+    comment: "टिप्पणी करें",
+    comments_one: "{{count}} टिप्पणी",
+    comments_other: "{{count}} टिप्पणियाँ",
+    readAll: "पूरी पोस्ट पढ़ें",
+    delete: "पोस्ट हटाएँ",
+    deleteQuestion: "यह पोस्ट हटाएँ?",
+    deleteEffect: "इसकी फ़ोटो और टिप्पणियाँ भी हट जाएँगी। आपके पॉइंट बने रहेंगे।",
+    deleted: "पोस्ट हटा दी गई",
+    removed: "प्रशासक ने आपकी एक पोस्ट हटा दी। कारण: {{reason}}",
+  },
+  comment: {
+    options: "{{name}} की टिप्पणी के विकल्प",
+    empty: "अभी कोई टिप्पणी नहीं। पहली टिप्पणी नीचे लिखें।",
+    field: "आपकी टिप्पणी",
+    send: "भेजें",
+    added: "टिप्पणी जुड़ गई",
+    delete: "टिप्पणी हटाएँ",
+    deleteQuestion: "यह टिप्पणी हटाएँ?",
+    deleteEffect: "इसे वापस नहीं लाया जा सकता। आपके पॉइंट बने रहेंगे।",
+    deleted: "टिप्पणी हटा दी गई",
+    removed: "प्रशासक ने आपकी एक टिप्पणी हटा दी। कारण: {{reason}}",
+  },
+  photo: {
+    open: "फ़ोटो {{number}} खोलें",
+    position: "{{total}} में से फ़ोटो {{number}}",
+    previous: "पिछली फ़ोटो",
+    next: "अगली फ़ोटो",
+  },
+  composer: {
+    title: "नई पोस्ट",
+    body: "आप क्या साझा करना चाहेंगे?",
+    length: "{{max}} में से {{used}} अक्षर",
+    photos: "फ़ोटो (अधिकतम {{max}})",
+    draftKept: "पोस्ट करने तक आपका ड्राफ़्ट इसी डिवाइस पर रहेगा।",
+    publish: "पोस्ट करें",
+    alreadyPosted:
+      "यह ड्राफ़्ट आपके पिछले बदलावों से पहले ही पोस्ट हो चुका था। वह फ़ीड में मिलेगा। दूसरी पोस्ट चाहिए, तभी फिर पोस्ट करें।",
+  },
+  guidelines: {
+    title: "आपकी पहली पोस्ट से पहले",
+    summary:
+      "आपकी पोस्ट हर सदस्य पढ़ सकता है। हर व्यक्ति और हर संप्रदाय के प्रति आदर से लिखें, और किसी की निजी जानकारी साझा न करें। समुदाय के दिशानिर्देश तोड़ने वाली पोस्ट प्रशासक हटा देते हैं।",
+    read: "दिशानिर्देश पढ़ें",
+    accept: "स्वीकार कर पोस्ट करें",
+  },
+  report: {
+    button: "शिकायत करें",
+    titles: {
+      post: "इस पोस्ट की शिकायत",
+      comment: "इस टिप्पणी की शिकायत",
+      matri_profile: "इस प्रोफ़ाइल की शिकायत",
+      store: "इस दुकान की शिकायत",
+      product: "इस उत्पाद की शिकायत",
+    },
+    message: "आपकी शिकायत और आपका नाम केवल प्रशासक देखते हैं।",
+    reason: "क्या गलत है?",
+    send: "शिकायत भेजें",
+    thanks: "धन्यवाद। आपकी शिकायत प्रशासकों तक पहुँच गई है।",
+  },
+  blocks: {
+    title: "ब्लॉक किए सदस्य",
+    empty: "आपने किसी को ब्लॉक नहीं किया है। किसी की पोस्ट, टिप्पणी या वैवाहिक प्रोफ़ाइल से उन्हें ब्लॉक कर सकते हैं।",
+    blockNamed: "{{name}} को ब्लॉक करें",
+    memberQuestion: "इस सदस्य को ब्लॉक करें?",
+    profileQuestion: "इस प्रोफ़ाइल को ब्लॉक करें?",
+    effect:
+      "आप दोनों को एक-दूसरे की पोस्ट, टिप्पणियाँ और वैवाहिक प्रोफ़ाइल नहीं दिखेंगी। उन्हें बताया नहीं जाएगा। “मैं” में “ब्लॉक किए सदस्य” से इसे वापस ले सकते हैं।",
+    block: "ब्लॉक करें",
+    blocked: "ब्लॉक कर दिया",
+    profile: "एक वैवाहिक प्रोफ़ाइल",
+    since: "{{date}} को ब्लॉक किया",
+    unblock: "अनब्लॉक करें",
+    unblockNamed: "{{name}} को अनब्लॉक करें",
+    unblocked: "अनब्लॉक कर दिया",
+  },
+  queue: {
+    title: "शिकायतें",
+    empty: "कोई शिकायत बाकी नहीं है। नई शिकायतें यहाँ दिखेंगी।",
+    opened: "एक सदस्य की शिकायत प्रशासक की प्रतीक्षा में है।",
+    kinds: {
+      post: "पोस्ट",
+      comment: "टिप्पणी",
+      matri_profile: "वैवाहिक प्रोफ़ाइल",
+      store: "दुकान",
+      product: "उत्पाद",
+    },
+    hidden: "आपके निर्णय तक छिपी है",
+    suspended: "सदस्य निलंबित",
+    gone: "इसे इसके मालिक ने पहले ही हटा दिया है।",
+    reports_one: "{{count}} शिकायत",
+    reports_other: "{{count}} शिकायतें",
+    remove: "हटाएँ",
+    removeQuestion: "इसे हटाएँ?",
+    removeEffects: {
+      post: "पोस्ट हमेशा के लिए हट जाएगी और उसके पॉइंट वापस ले लिए जाएँगे।",
+      comment: "टिप्पणी हमेशा के लिए हट जाएगी और उसके पॉइंट वापस ले लिए जाएँगे।",
+      matri_profile: "दूसरे सदस्यों को यह प्रोफ़ाइल नहीं दिखेगी।",
+      store: "प्रशासक के बहाल करने तक दुकान निलंबित रहेगी।",
+      product: "उत्पाद बाज़ार से हट जाएगा।",
+    },
+    removeReason: "कारण (मालिक इसे पढ़ेंगे)",
+    removed: "हटा दिया",
+    dismiss: "खारिज करें",
+    dismissQuestion: "ये शिकायतें खारिज करें?",
+    dismissEffect: "जिसकी शिकायत हुई वह बना रहेगा, और छिपी पोस्ट फिर दिखेगी। ये शिकायतें दोबारा नहीं गिनी जाएँगी।",
+    dismissed: "शिकायतें खारिज कर दीं",
+  },
+  suspend: {
+    button: "सदस्य को निलंबित करें",
+    question: "इस सदस्य को निलंबित करें?",
+    effect:
+      "वे साइन आउट हो जाएँगे और साइन इन नहीं कर सकेंगे। प्रशासक के बहाल करने तक उनकी पोस्ट, टिप्पणियाँ, दुकान और प्रोफ़ाइल छिपी रहेंगी।",
+    confirm: "निलंबित करें",
+    done: "सदस्य निलंबित है।",
+  },
+  restore: {
+    button: "सदस्य को बहाल करें",
+    question: "इस सदस्य को बहाल करें?",
+    effect: "वे फिर साइन इन कर सकेंगे और उनकी सामग्री फिर दिखेगी।",
+    confirm: "बहाल करें",
+    done: "सदस्य बहाल हो गया।",
+  },
+  audit: {
+    report_actioned: "शिकायत की गई सामग्री हटाई",
+    report_dismissed: "शिकायतें खारिज कीं",
+    member_suspended: "सदस्य को निलंबित किया",
+    member_restored: "सदस्य को बहाल किया",
+  },
+};
 
-export const feedErrors: Record<keyof typeof contract.feedErrors, string> = {};
+export const feedErrors: Record<keyof typeof contract.feedErrors, string> = {
+  CANNOT_SUSPEND_SELF: "आप अपना ही खाता निलंबित नहीं कर सकते।",
+};
 
-export const feedProblems: Record<keyof typeof contract.feedProblems, string> = {};
+export const feedProblems: Record<keyof typeof contract.feedProblems, string> = {
+  memberOrProfile: "सदस्य या वैवाहिक प्रोफ़ाइल में से एक दें।",
+  cannotBlockSelf: "आप खुद को ब्लॉक नहीं कर सकते।",
+};

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { useRestoreMember, useSuspendMember } from "../../api/moderation.api";
+import { Button } from "../../components/Button";
+import { askReason } from "../../store/dialog.store";
+import { showToast } from "../../store/toast.store";
+
+/** Suspends a member, or restores a suspended one. Either way it asks for the reason. */
+export function SuspendMemberButton({ memberId, suspended }: { memberId: string; suspended: boolean }) {
+  const { t } = useTranslation();
+  const writes = { suspend: useSuspendMember(), restore: useRestoreMember() };
+  const change = suspended ? "restore" : "suspend";
+
+  async function ask() {
+    const reason = await askReason({
+      title: t(`feed.${change}.question`),
+      message: t(`feed.${change}.effect`),
+      fieldLabel: t("common.reason"),
+      confirmLabel: t(`feed.${change}.confirm`),
+      destructive: !suspended,
+    });
+    if (reason === null) return;
+    writes[change].fire({ params: { id: memberId }, body: { reason } }, () => showToast(t(`feed.${change}.done`)));
+  }
+
+  return (
+    <Button
+      writes
+      kind={suspended ? "secondary" : "danger"}
+      label={t(`feed.${change}.button`)}
+      busy={writes[change].busy}
+      onPress={ask}
+    />
+  );
+}
