@@ -194,6 +194,72 @@ CREATE TABLE "membership_cards" (
 	CONSTRAINT "membership_cards_memberNo_unique" UNIQUE("member_no")
 );
 --> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"store_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"plan_name" text NOT NULL,
+	"price_minor" integer NOT NULL,
+	"months" integer NOT NULL,
+	"max_products" integer NOT NULL,
+	"amount_minor" integer NOT NULL,
+	"note" text,
+	"method" text NOT NULL,
+	"status" text DEFAULT 'created' NOT NULL,
+	"reference" text,
+	"failure" text,
+	"message" text,
+	"paid_on" date,
+	"receipt_no" text,
+	"confirmed_via" text,
+	"confirmed_by" uuid,
+	"reversed_at" timestamp (3) with time zone,
+	"reversed_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "payments_receiptNo_unique" UNIQUE("receipt_no"),
+	CONSTRAINT "payments_amount_positive" CHECK ("payments"."amount_minor" > 0),
+	CONSTRAINT "payments_other_amount_has_note" CHECK ("payments"."amount_minor" = "payments"."price_minor" or "payments"."note" is not null),
+	CONSTRAINT "payments_success_has_receipt" CHECK (("payments"."status" in ('succeeded', 'reversed')) = ("payments"."receipt_no" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"financial_year" integer NOT NULL,
+	"serial" integer NOT NULL,
+	"issuer_name" text NOT NULL,
+	"issuer_address" text,
+	"payer_name" text NOT NULL,
+	"store_name" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "receipts_financialYear_serial_unique" UNIQUE("financial_year","serial")
+);
+--> statement-breakpoint
+CREATE TABLE "store_terms" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "store_terms_run_forward" CHECK ("store_terms"."ends_at" > "store_terms"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "unmatched_money" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "unmatched_money_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"cause" text NOT NULL,
+	"payment_id" uuid,
+	"amount_minor" integer NOT NULL,
+	"reference" text,
+	"once_key" text,
+	"note" text,
+	"resolution" text,
+	"resolved_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unmatched_money_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "unmatched_money_onceKey_unique" UNIQUE("once_key")
+);
+--> statement-breakpoint
 CREATE TABLE "point_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "point_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -279,6 +345,7 @@ CREATE TABLE "stores" (
 	"plan_id" uuid NOT NULL,
 	"shared" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone,
+	"next_term_at" timestamp (3) with time zone,
 	"suspended_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "stores_seq_unique" UNIQUE("seq"),
@@ -380,6 +447,14 @@ ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_to_profile_id_matr
 ALTER TABLE "matri_profiles" ADD CONSTRAINT "matri_profiles_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_subject_accounts_id_fk" FOREIGN KEY ("auth_subject") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_cards" ADD CONSTRAINT "membership_cards_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_plan_id_store_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."store_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_confirmed_by_members_id_fk" FOREIGN KEY ("confirmed_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_reversed_by_members_id_fk" FOREIGN KEY ("reversed_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_terms" ADD CONSTRAINT "store_terms_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_terms" ADD CONSTRAINT "store_terms_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unmatched_money" ADD CONSTRAINT "unmatched_money_resolved_by_members_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -416,6 +491,12 @@ CREATE INDEX "matri_profiles_browse" ON "matri_profiles" USING btree ("review","
 CREATE INDEX "matri_profiles_by_city" ON "matri_profiles" USING btree (lower("city"),"gender","seq");--> statement-breakpoint
 CREATE INDEX "members_admins" ON "members" USING btree ("id") WHERE "members"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "membership_cards_valid_until_index" ON "membership_cards" USING btree ("valid_until");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_open_per_store" ON "payments" USING btree ("store_id") WHERE "payments"."status" in ('created', 'in_review');--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_per_reference" ON "payments" USING btree ("reference") WHERE "payments"."status" in ('in_review', 'succeeded');--> statement-breakpoint
+CREATE INDEX "payments_reference_index" ON "payments" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "payments_store_id_seq_index" ON "payments" USING btree ("store_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_status_seq_index" ON "payments" USING btree ("status","seq");--> statement-breakpoint
+CREATE INDEX "store_terms_store_id_ends_at_index" ON "store_terms" USING btree ("store_id","ends_at");--> statement-breakpoint
 CREATE INDEX "point_entries_member_id_seq_index" ON "point_entries" USING btree ("member_id","seq");--> statement-breakpoint
 CREATE INDEX "point_entries_member_id_created_at_index" ON "point_entries" USING btree ("member_id","created_at");--> statement-breakpoint
 CREATE INDEX "products_store_id_seq_index" ON "products" USING btree ("store_id","seq");--> statement-breakpoint
@@ -423,6 +504,8 @@ CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("s
 CREATE INDEX "device_tokens_member_id_index" ON "device_tokens" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("target_id","seq") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "stores_next_term_at_index" ON "stores" USING btree ("next_term_at");--> statement-breakpoint
+CREATE INDEX "stores_expires_at_index" ON "stores" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "audit_notes_about_member_id_index" ON "audit_notes" USING btree ("about_member_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

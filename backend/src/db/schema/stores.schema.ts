@@ -1,6 +1,6 @@
 import { STORE_CATEGORIES } from "@hub/contract/stores";
 import { sql } from "drizzle-orm";
-import { boolean, check, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId, sequence } from "../columns";
 import { members } from "./members.schema";
 
@@ -22,26 +22,33 @@ export const storePlans = pgTable(
 );
 
 /** The status is not stored: it follows from `suspendedAt`, `expiresAt` and the time of the read. */
-export const stores = pgTable("stores", {
-  id: primaryId(),
-  seq: sequence().unique(),
-  ownerId: uuid()
-    .notNull()
-    .unique("stores_one_per_member")
-    .references(() => members.id),
-  name: text().notNull(),
-  category: text({ enum: STORE_CATEGORIES }).notNull(),
-  city: text().notNull(),
-  description: text().notNull(),
-  phone: text().notNull(),
-  website: text(),
-  logoId: uuid(),
-  planId: uuid()
-    .notNull()
-    .references(() => storePlans.id),
-  /** Whether the owner switched on the page that needs no sign-in. */
-  shared: boolean().notNull().default(false),
-  expiresAt: moment(),
-  suspendedAt: moment(),
-  createdAt: moment().notNull(),
-});
+export const stores = pgTable(
+  "stores",
+  {
+    id: primaryId(),
+    seq: sequence().unique(),
+    ownerId: uuid()
+      .notNull()
+      .unique("stores_one_per_member")
+      .references(() => members.id),
+    name: text().notNull(),
+    category: text({ enum: STORE_CATEGORIES }).notNull(),
+    city: text().notNull(),
+    description: text().notNull(),
+    phone: text().notNull(),
+    website: text(),
+    logoId: uuid(),
+    /** The plan last bought; before any, the one chosen. */
+    planId: uuid()
+      .notNull()
+      .references(() => storePlans.id),
+    /** Whether the owner switched on the page that needs no sign-in. */
+    shared: boolean().notNull().default(false),
+    expiresAt: moment(),
+    /** When the running term ends and the next one's product limit is due to be applied. */
+    nextTermAt: moment(),
+    suspendedAt: moment(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.nextTermAt), index().on(table.expiresAt)],
+);

@@ -1,0 +1,51 @@
+import type { PageQuery } from "@hub/contract/paging";
+import { and, desc, eq, lt, sql } from "drizzle-orm";
+import QRCode from "qrcode";
+import { ApiError, found } from "../../api-error";
+import type { Context } from "../../context";
+import { seqBefore, toPage } from "../../db/cursor";
+import { prepared } from "../../db/prepared";
+import { payments } from "../../db/schema/payments.schema";
+import { stores } from "../../db/schema/stores.schema";
+import type { Actor } from "../actor";
+import { presentPayment, type PaymentRow } from "./payment-records";
+import { ownedStore } from "./store-access";
+
+/** To anyone but its owner and admins, a payment does not exist. */
+export async function visiblePayment(ctx: Context, actor: Actor, id: string): Promise<PaymentRow> {
+  const rows = await ctx.db
+    .select({ payment: payments })
+    .from(payments)
+    .innerJoin(stores, eq(stores.id, payments.storeId))
+    .where(and(eq(payments.id, id), actor.role === "admin" ? undefined : eq(stores.ownerId, actor.id)));
+  return found(rows).payment;
+}
+
+export const readPayment = async (ctx: Context, actor: Actor, id: string) =>
+  presentPayment(ctx, await visiblePayment(ctx, actor, id));
+
+const historyPage = prepared((db) =>
+  db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.storeId, sql.placeholder("storeId")), lt(payments.seq, sql.placeholder("before"))))
+    .orderBy(desc(payments.seq))
+    .limit(sql.placeholder("limit")),
+);
+
+export async function listStorePayments(ctx: Context, actor: Actor, storeId: string, { cursor, limit }: PageQuery) {
+  await ownedStore(ctx, actor, storeId);
+  const rows = await historyPage(ctx.db).execute({ storeId, before: seqBefore(cursor), limit: limit + 1 });
+  return toPage(
+    rows,
+    limit,
+    (row) => row.seq,
+    (row) => presentPayment(ctx, row),
+  );
+}
+
+export async function drawUpiQr(ctx: Context, actor: Actor, id: string) {
+  const { upi } = await readPayment(ctx, actor, id);
+  if (!upi) throw new ApiError("NOT_FOUND");
+  return { content: await QRCode.toBuffer(upi.link, { scale: 12 }), fileName: "upi-qr.png" };
+}

@@ -1,0 +1,27 @@
+import { planEndpoints } from "@hub/contract/plans";
+import { storeEndpoints, type StoreSearch } from "@hub/contract/stores";
+import { useOptionalRead, usePages, useRead, useWrite } from "./hooks";
+
+/** Wherever a store's details or paid state show. */
+export const STORE_PATHS = ["/me/store", "/stores", "/market", "/admin/stores"];
+const storeWrite = { refreshes: STORE_PATHS };
+const planWrite = { refreshes: ["/store-plans", "/admin/store-plans"] };
+
+/** The plans on offer, cheapest first, in `items`. */
+export const usePlans = () => usePages(planEndpoints.offered, { query: { limit: 100 } }, { saved: true });
+export const useAllPlans = () => usePages(planEndpoints.all, { query: { limit: 100 } });
+export const useCreatePlan = () => useWrite(planEndpoints.create, planWrite);
+export const useUpdatePlan = () => useWrite(planEndpoints.update, planWrite);
+
+/** Null for a member without a store. */
+export const useMyStore = () => useOptionalRead(storeEndpoints.mine, {}, { saved: true });
+export const useOpenStore = () => useWrite(storeEndpoints.create, storeWrite);
+export const useEditStore = () => useWrite(storeEndpoints.update, storeWrite);
+export const useQuote = (id: string, planId: string) =>
+  useRead(storeEndpoints.quote, { params: { id }, query: { planId } });
+
+export const useStoreSearch = (query: Pick<StoreSearch, "q" | "status">) =>
+  usePages(storeEndpoints.search, { query }, { keepPrevious: true });
+export const useStoreForAdmin = (id: string) => useRead(storeEndpoints.read, { params: { id } });
+export const useSuspendStore = () => useWrite(storeEndpoints.suspend, storeWrite);
+export const useRestoreStore = () => useWrite(storeEndpoints.restore, storeWrite);
