@@ -1,3 +1,10 @@
+CREATE TABLE "community_pages" (
+	"page" text NOT NULL,
+	"language" text NOT NULL,
+	"body" text NOT NULL,
+	CONSTRAINT "community_pages_page_language_pk" PRIMARY KEY("page","language")
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text,

@@ -1,0 +1,13 @@
+import { COMMUNITY_PAGES, PAGE_LANGUAGES } from "@hub/contract/community-pages";
+import { pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+
+/** The community's own texts, which replace the shipped ones. */
+export const communityPages = pgTable(
+  "community_pages",
+  {
+    page: text({ enum: COMMUNITY_PAGES }).notNull(),
+    language: text({ enum: PAGE_LANGUAGES }).notNull(),
+    body: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.page, table.language] })],
+);

@@ -1,0 +1,5 @@
+import { CommunityPageView } from "./CommunityPageView";
+
+export default function GuidelinesScreen() {
+  return <CommunityPageView page="guidelines" />;
+}

@@ -1,0 +1,71 @@
+import type { SignInMethod } from "@hub/contract/auth";
+import { email, phone, reasonBody } from "@hub/contract/fields";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { useMoveAccount } from "../../api/account.api";
+import { useCommunity } from "../../api/members.api";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Choices } from "../../components/Chips";
+import { Dialog } from "../../components/Dialog";
+import { ErrorNotice } from "../../components/Notice";
+import { FormText } from "../../forms/FormFields";
+import { useSchemaForm } from "../../forms/use-form";
+import { showToast } from "../../store/toast.store";
+
+const SCHEMAS = {
+  phone: z.object({ identifier: phone, ...reasonBody.shape }),
+  email: z.object({ identifier: email, ...reasonBody.shape }),
+};
+
+function MoveDialog({ memberId, onClose }: { memberId: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const methods = useCommunity().data?.signInMethods ?? [];
+  const [method, setMethod] = useState<SignInMethod>(methods[0] ?? "phone");
+  const form = useSchemaForm(SCHEMAS[method], { identifier: "", reason: "" });
+  const move = useMoveAccount();
+
+  const save = form.submit(async ({ identifier, reason }) => {
+    await move.run({ params: { id: memberId }, body: { [method]: identifier, reason } });
+    showToast(t("account.move.done"));
+    onClose();
+  });
+
+  return (
+    <Dialog title={t("account.move.title")} onClose={onClose}>
+      <AppText>{t("account.move.effect")}</AppText>
+      {methods.length > 1 && (
+        <Choices
+          label={t("auth.method")}
+          options={methods.map((value) => ({ value, label: t(`auth.${value}`) }))}
+          value={method}
+          onChange={setMethod}
+        />
+      )}
+      <FormText
+        control={form.control}
+        name="identifier"
+        label={t(`account.move.${method}`)}
+        inputMode={method === "phone" ? "tel" : "email"}
+        autoCapitalize="none"
+        autoComplete="off"
+      />
+      <FormText control={form.control} name="reason" label={t("common.reason")} />
+      <ErrorNotice error={form.failure} />
+      <Button writes kind="danger" label={t("account.move.confirm")} busy={form.busy} onPress={save} />
+      <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+export function MoveAccountButton({ memberId }: { memberId: string }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button writes kind="secondary" label={t("account.move.title")} onPress={() => setOpen(true)} />
+      {open && <MoveDialog memberId={memberId} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import { CommunityPageView } from "./CommunityPageView";
+
+export default function PrivacyScreen() {
+  return <CommunityPageView page="privacy" />;
+}
