@@ -23,6 +23,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: "en-IN",
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] },

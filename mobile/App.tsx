@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { persistOptions, queryClient } from "./src/api/query-client";
 import { DialogHost } from "./src/components/Dialog";
 import { ToastHost } from "./src/components/Toast";
+import { CrashBoundary } from "./src/crash/CrashBoundary";
 import { AppFrame } from "./src/device/AppFrame";
 import AppNavigator from "./src/navigation/AppNavigator";
 
@@ -13,7 +14,9 @@ export default function App() {
       <SafeAreaProvider>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <StatusBar style="dark" />
-          <AppNavigator />
+          <CrashBoundary>
+            <AppNavigator />
+          </CrashBoundary>
           <DialogHost />
           <ToastHost />
         </PersistQueryClientProvider>

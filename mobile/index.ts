@@ -1,4 +1,4 @@
-import "intl-pluralrules";
+import "./src/device/polyfills";
 import { registerRootComponent } from "expo";
 import App from "./App";
 

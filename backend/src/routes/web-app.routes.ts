@@ -3,7 +3,7 @@ import expressStaticGzip from "express-static-gzip";
 import { WEB_BUILD_DIR } from "../config/paths";
 
 /** Files whose names carry a hash of their content. */
-const LASTING = /[\\/](_expo|assets)[\\/]/;
+const LASTING = /[\\/]assets[\\/]/;
 
 export function webApp(): Router {
   const files = expressStaticGzip(WEB_BUILD_DIR, {

@@ -1,12 +1,12 @@
 import type { Endpoint } from "@hub/contract/endpoint";
 import type { Page } from "@hub/contract/paging";
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { useMemo, useRef } from "react";
 import { saveFile } from "../device/save-file";
 import { showToast } from "../store/toast.store";
 import { call, pathOf, type AnyInput, type Input, type Output } from "./client";
 import { describeFailure, isRefusal, replyOf } from "./failure";
+import { newIdempotencyKey } from "./idempotency";
 import { refresh } from "./query-client";
 
 interface ReadOptions {
@@ -82,7 +82,7 @@ export function useWrite<E extends Endpoint>(endpoint: E, { refreshes = [] }: Wr
   const mutation = useMutation({
     async mutationFn({ idempotencyKey, ...input }: Input<E> & { idempotencyKey?: string }) {
       const attempt = JSON.stringify(input);
-      const key = idempotencyKey ?? unsettledKeys.current.get(attempt) ?? randomUUID();
+      const key = idempotencyKey ?? unsettledKeys.current.get(attempt) ?? newIdempotencyKey();
       unsettledKeys.current.set(attempt, key);
       try {
         const reply = await call(endpoint, input as Input<E>, { idempotencyKey: key });

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import { declareLanguage } from "../device/reading";
 import { en } from "./en";
 import { LANGUAGES, type Language } from "./languages";
 
@@ -31,6 +32,7 @@ void i18next.use(initReactI18next).init({
 async function showLanguage(language: Language): Promise<void> {
   i18next.addResourceBundle(language, "translation", await LOADERS[language]());
   await i18next.changeLanguage(language);
+  declareLanguage(language);
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {

@@ -1,13 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Suspense, useEffect, useState, type ReactNode } from "react";
+import { lazy, Suspense, useEffect, useState, type ReactNode } from "react";
 import { useCommunity } from "../api/members.api";
 import { Loading } from "../components/QueryState";
+import { startCrashReports } from "../crash/reports";
+import { keepUpToDate } from "../device/releases";
 import { startTranslations } from "../i18n";
 import { useConnectionWatch } from "../live/use-connection-watch";
 import { useLiveUpdates } from "../live/use-live-updates";
-import ProfileSetupScreen from "../screens/Auth/ProfileSetupScreen";
-import SignInScreen from "../screens/Auth/SignInScreen";
 import { restoreSession, useSession } from "../store/session.store";
 import { navigationTheme } from "../theme/navigation";
 import { COMPANIONS, SCREENS } from "./areas";
@@ -17,6 +17,9 @@ import { navigationRef } from "./navigation-ref";
 import type { AppParams } from "./types";
 
 const Stack = createNativeStackNavigator<AppParams>();
+
+const SignInScreen = lazy(() => import("../screens/Auth/SignInScreen"));
+const ProfileSetupScreen = lazy(() => import("../screens/Auth/ProfileSetupScreen"));
 
 const whileLoading = ({ children }: { children: ReactNode }) => <Suspense fallback={<Loading />}>{children}</Suspense>;
 
@@ -28,7 +31,9 @@ function MemberServices() {
 export default function AppNavigator() {
   const [ready, setReady] = useState(false);
   const stage = useSession(({ session }) => (!session ? "signedOut" : session.hasProfile ? "member" : "newcomer"));
-  const communityName = useCommunity().data?.name;
+  const { name: communityName, crashReportDsn } = useCommunity().data ?? {};
+  useEffect(() => void (crashReportDsn && startCrashReports(crashReportDsn)), [crashReportDsn]);
+  useEffect(keepUpToDate, []);
   useConnectionWatch();
   useEffect(() => void Promise.allSettled([restoreSession(), startTranslations()]).then(() => setReady(true)), []);
 

@@ -40,6 +40,11 @@ export const general = {
     month: "Month",
     year: "Year",
   },
+  crash: {
+    title: "Something went wrong",
+    message: "Your account and points are safe. Start the app again to carry on.",
+    restart: "Restart",
+  },
   leave: {
     title: "Leave without saving?",
     message: "What you changed here will be lost.",

@@ -44,6 +44,7 @@ export const general: Translated<typeof english.general> = {
     month: "મહિનો",
     year: "વર્ષ",
   },
+  crash: { title: "કંઈક ખોટું થયું", message: "તમારું ખાતું અને પૉઇન્ટ સુરક્ષિત છે. આગળ વધવા ઍપ ફરી શરૂ કરો.", restart: "ફરી શરૂ કરો" },
   leave: {
     title: "સાચવ્યા વિના છોડવું છે?",
     message: "તમે અહીં કરેલા ફેરફાર જતા રહેશે.",

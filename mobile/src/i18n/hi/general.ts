@@ -44,6 +44,11 @@ export const general: Translated<typeof english.general> = {
     month: "महीना",
     year: "साल",
   },
+  crash: {
+    title: "कुछ गड़बड़ हो गई",
+    message: "आपका खाता और पॉइंट सुरक्षित हैं। आगे बढ़ने के लिए ऐप फिर से शुरू करें।",
+    restart: "फिर से शुरू करें",
+  },
   leave: {
     title: "बिना सहेजे छोड़ें?",
     message: "आपके यहाँ किए बदलाव मिट जाएँगे।",
