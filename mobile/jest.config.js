@@ -1,0 +1,20 @@
+const projectFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ["<rootDir>/tests/*.test.{ts,tsx}"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phone.ts"],
+  moduleNameMapper: { "^axios$": require.resolve("axios"), "^ws$": require.resolve("ws") },
+  transformIgnorePatterns: [
+    "node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|standard-navigation))",
+  ],
+});
+
+module.exports = {
+  projects: ["ios", "android"].map(projectFor),
+  globalSetup: "<rootDir>/tests/support/start-server.js",
+  globalTeardown: "<rootDir>/tests/support/stop-server.js",
+  testTimeout: 120_000,
+  // The app's own timers, such as the query cache's, outlive a test.
+  forceExit: true,
+};

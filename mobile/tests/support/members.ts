@@ -1,0 +1,32 @@
+import { randomUUID } from "node:crypto";
+import { http } from "../../src/api/client";
+import { saveSession } from "../../src/store/session.store";
+
+async function expectSuccess(request) {
+  const { status, data } = await http.request(request);
+  if (status >= 300) throw new Error(`${request.url}: ${status} ${JSON.stringify(data)}`);
+  return data;
+}
+
+/** A member made through the API, with `api(method, url, body)` to act as them. */
+export async function join(email = `${randomUUID()}@example.org`) {
+  await expectSuccess({ method: "post", url: "/auth/request-code", data: { email } });
+  const { member, ...tokens } = await expectSuccess({
+    method: "post",
+    url: "/auth/verify",
+    data: { email, code: "000000" },
+  });
+  const api = (method, url, data?) =>
+    expectSuccess({ method, url, data, headers: { Authorization: `Bearer ${tokens.accessToken}` } });
+  return {
+    tokens,
+    api,
+    me: member ?? (await api("post", "/me", { name: "Asha Shah", city: "Surat", dob: "1975-02-11" })),
+  };
+}
+
+export async function joinOnThisPhone() {
+  const member = await join();
+  await saveSession({ ...member.tokens, hasProfile: true });
+  return member;
+}
