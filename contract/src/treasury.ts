@@ -35,6 +35,7 @@ export const UNMATCHED_CAUSES = [
   "owner_deleted",
   "unknown_payment",
   "reference_used",
+  "after_reversal",
   "noted",
 ] as const;
 export type UnmatchedCause = (typeof UNMATCHED_CAUSES)[number];

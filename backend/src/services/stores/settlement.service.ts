@@ -1,4 +1,5 @@
 import { isOpenPayment, type PaymentFailure } from "@hub/contract/payments";
+import type { UnmatchedCause } from "@hub/contract/treasury";
 import { and, eq, ne } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
@@ -66,8 +67,14 @@ interface Confirmation {
 }
 
 interface Settlement {
-  outcome: "settled" | "repeat" | "second_transfer" | "owner_deleted" | "reference_used";
+  outcome: "settled" | "repeat" | "set_aside" | "reference_used";
   payment: PaymentRow;
+}
+
+/** Why a further report of money for a settled payment may be other money, or null if it is the same. */
+function surplusCause({ status, reference, confirmedVia }: PaymentRow, reported: string | null): UnmatchedCause | null {
+  if (reference !== null && reference !== reported) return "second_transfer";
+  return status === "reversed" && confirmedVia !== "webhook" ? "after_reversal" : null;
 }
 
 /** The only way that money becomes a term, a receipt and points. A payment buys them once, even after a failure. */
@@ -79,11 +86,12 @@ export async function settlePayment(
   const { via, adminId, reference, paidOn = today(ctx) } = confirmation;
   const transfer = { paymentId: payment.id, amountMinor: payment.amountMinor, reference };
   const alreadySettled = payment.receiptNo !== null;
-  if (alreadySettled && reference === payment.reference) return { outcome: "repeat", payment };
-  if (alreadySettled && payment.reference !== null) {
-    await setAside(ctx, "second_transfer", transfer);
-    return { outcome: "second_transfer", payment };
+  const surplus = alreadySettled && surplusCause(payment, reference);
+  if (surplus) {
+    await setAside(ctx, surplus, transfer);
+    return { outcome: "set_aside", payment };
   }
+  if (alreadySettled && reference === payment.reference) return { outcome: "repeat", payment };
   if (reference && !(await winReference(ctx, payment, reference, via === "admin"))) {
     return { outcome: "reference_used", payment };
   }
@@ -94,7 +102,7 @@ export async function settlePayment(
   const owner = found(await ctx.db.select().from(members).where(eq(members.id, store.ownerId)));
   if (owner.deletedAt) {
     await setAside(ctx, "owner_deleted", transfer);
-    return { outcome: "owner_deleted", payment: await failPayment(ctx, payment, "owner_deleted") };
+    return { outcome: "set_aside", payment: await failPayment(ctx, payment, "owner_deleted") };
   }
 
   const settled = await updatePayment(ctx, payment.id, {
