@@ -148,6 +148,13 @@ export const storeEndpoints = {
     query: storeSearch,
     reply: pageOf(listedStore),
   }),
+  inspect: endpoint({
+    method: "get",
+    path: "/admin/stores/:id",
+    access: "admin",
+    summary: "Any store, with its paid state",
+    reply: ownStore,
+  }),
   suspend: endpoint({
     method: "post",
     path: "/admin/stores/:id/suspend",

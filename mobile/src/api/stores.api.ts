@@ -1,11 +1,16 @@
 import { planEndpoints } from "@hub/contract/plans";
 import { storeEndpoints, type StoreSearch } from "@hub/contract/stores";
+import { Platform } from "react-native";
 import { useOptionalRead, usePages, useRead, useWrite } from "./hooks";
+import { useCommunity } from "./members.api";
 
 /** Wherever a store's details or paid state show. */
 export const STORE_PATHS = ["/me/store", "/stores", "/market", "/admin/stores"];
 const storeWrite = { refreshes: STORE_PATHS };
 const planWrite = { refreshes: ["/store-plans", "/admin/store-plans"] };
+
+/** Whether this platform offers plans for sale. Undefined until the community's settings have loaded. */
+export const useCanPurchase = () => useCommunity().data?.purchasePlatforms.some((platform) => platform === Platform.OS);
 
 /** The plans on offer, cheapest first, in `items`. */
 export const usePlans = () => usePages(planEndpoints.offered, { query: { limit: 100 } }, { saved: true });
@@ -22,6 +27,6 @@ export const useQuote = (id: string, planId: string) =>
 
 export const useStoreSearch = (query: Pick<StoreSearch, "q" | "status">) =>
   usePages(storeEndpoints.search, { query }, { keepPrevious: true });
-export const useStoreForAdmin = (id: string) => useRead(storeEndpoints.read, { params: { id } });
+export const useStoreForAdmin = (id: string) => useRead(storeEndpoints.inspect, { params: { id } });
 export const useSuspendStore = () => useWrite(storeEndpoints.suspend, storeWrite);
 export const useRestoreStore = () => useWrite(storeEndpoints.restore, storeWrite);

@@ -1,5 +1,6 @@
 import type { OwnStore, StoreSearch, StoreStatus } from "@hub/contract/stores";
 import { and, desc, eq, gt, isNotNull, isNull, lt, lte, sql, type SQL } from "drizzle-orm";
+import { found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
 import { members, membershipCards } from "../../db/schema/members.schema";
@@ -53,6 +54,11 @@ export async function searchStores(ctx: Context, admin: Actor, { q, status, curs
       expiresAt: store.expiresAt?.toISOString() ?? null,
     }),
   );
+}
+
+export async function inspectStore(ctx: Context, admin: Actor, id: string): Promise<OwnStore> {
+  requireAdmin(admin);
+  return presentOwnStore(ctx, found(await ctx.db.select().from(stores).where(eq(stores.id, id))));
 }
 
 function setSuspension(ctx: Context, admin: Actor, id: string, suspendedAt: Date | null, reason?: string) {

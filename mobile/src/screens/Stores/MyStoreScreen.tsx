@@ -1,7 +1,41 @@
+import type { OwnStore } from "@hub/contract/stores";
 import { useTranslation } from "react-i18next";
+import { useCanPurchase } from "../../api/stores.api";
+import { Chip } from "../../components/Chips";
+import { Row } from "../../components/Layout";
 import { Screen } from "../../components/Screen";
+import { useAppNavigation } from "../../navigation/hooks";
+import { WithMyStore } from "./StoreGates";
+import { StoreNotice } from "./StoreNotice";
+import { StoreSummary } from "./StoreSummary";
+
+function Overview({ store }: { store: OwnStore }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canChangePlan = useCanPurchase() && store.status !== "suspended" && store.lastPayment?.status !== "in_review";
+  return (
+    <>
+      <StoreSummary store={store}>
+        <Row wrap gap="sm">
+          <Chip label={t("stores.editDetails")} onPress={() => navigation.navigate("EditStore")} />
+          {canChangePlan && <Chip label={t("stores.changePlan")} onPress={() => navigation.navigate("ChangePlan")} />}
+          <Chip label={t("stores.history.title")} onPress={() => navigation.navigate("PaymentHistory")} />
+        </Row>
+      </StoreSummary>
+      <StoreNotice store={store} />
+    </>
+  );
+}
 
 export default function MyStoreScreen() {
   const { t } = useTranslation();
-  return <Screen title={t("stores.myStore")} />;
+  return (
+    <WithMyStore title={t("stores.myStore")}>
+      {(store) => (
+        <Screen title={t("stores.myStore")}>
+          <Overview store={store} />
+        </Screen>
+      )}
+    </WithMyStore>
+  );
 }

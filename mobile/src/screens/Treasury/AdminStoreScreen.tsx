@@ -1,0 +1,86 @@
+import { formatPhone } from "@hub/contract/phone";
+import type { OwnStore } from "@hub/contract/stores";
+import { useTranslation } from "react-i18next";
+import { useDeskPayments } from "../../api/payments.api";
+import { useRestoreStore, useStoreForAdmin, useSuspendStore } from "../../api/stores.api";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Fact } from "../../components/Fact";
+import { Row } from "../../components/Layout";
+import { PagedList } from "../../components/PagedList";
+import { QueryScreen } from "../../components/QueryScreen";
+import { Screen } from "../../components/Screen";
+import { callPhone } from "../../device/links";
+import { useAppNavigation, useParams } from "../../navigation/hooks";
+import { askReason } from "../../store/dialog.store";
+import { StoreSummary } from "../Stores/StoreSummary";
+import { DeskPaymentCard } from "./DeskPaymentCard";
+
+function SuspensionButton({ store: { id, name, status } }: { store: OwnStore }) {
+  const { t } = useTranslation();
+  const suspension = useSuspendStore();
+  const restoration = useRestoreStore();
+
+  async function suspend() {
+    const reason = await askReason({
+      title: t("stores.admin.suspendQuestion", { store: name }),
+      message: t("stores.admin.suspendEffect"),
+      fieldLabel: t("common.reason"),
+      confirmLabel: t("stores.admin.suspendAnswer"),
+      destructive: true,
+    });
+    if (reason) suspension.fire({ params: { id }, body: { reason } });
+  }
+
+  return status === "suspended" ? (
+    <Button
+      grow
+      writes
+      label={t("stores.admin.restore")}
+      busy={restoration.busy}
+      onPress={() => restoration.fire({ params: { id } })}
+    />
+  ) : (
+    <Button grow writes kind="danger" label={t("stores.admin.suspend")} busy={suspension.busy} onPress={suspend} />
+  );
+}
+
+function StoreFile({ store }: { store: OwnStore }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const header = (
+    <>
+      <StoreSummary store={store}>
+        <Fact label={t("common.phone")} value={formatPhone(store.phone)} />
+        {store.suspendReason && <Fact label={t("common.reason")} value={store.suspendReason} />}
+        <Row wrap gap="sm">
+          <Button grow kind="secondary" label={t("common.call")} onPress={() => callPhone(store.phone)} />
+          <SuspensionButton store={store} />
+        </Row>
+      </StoreSummary>
+      <AppText variant="heading">{t("stores.history.title")}</AppText>
+    </>
+  );
+  const footer = (
+    <Button label={t("stores.record.title")} onPress={() => navigation.navigate("RecordPayment", { id: store.id })} />
+  );
+  return (
+    <Screen list title={t("stores.admin.store")} footer={footer}>
+      <PagedList
+        pages={useDeskPayments({ storeId: store.id })}
+        header={header}
+        empty={t("stores.desk.none")}
+        renderItem={(payment) => <DeskPaymentCard payment={payment} />}
+      />
+    </Screen>
+  );
+}
+
+export default function AdminStoreScreen() {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t("stores.admin.store")} query={useStoreForAdmin(useParams<"AdminStore">().id)}>
+      {(store) => <StoreFile store={store} />}
+    </QueryScreen>
+  );
+}

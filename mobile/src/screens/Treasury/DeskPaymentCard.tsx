@@ -1,0 +1,107 @@
+import { formatRupees } from "@hub/contract/money";
+import { AWARDS } from "@hub/contract/points";
+import type { DeskPayment } from "@hub/contract/treasury";
+import { useTranslation } from "react-i18next";
+import { useConfirmPayment, useRejectPayment, useReversePayment } from "../../api/payments.api";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Fact } from "../../components/Fact";
+import { Column, Row } from "../../components/Layout";
+import { askReason, confirm } from "../../store/dialog.store";
+import { showToast } from "../../store/toast.store";
+import { describeEnding } from "../Stores/payment-words";
+import { PaymentFacts, ReceiptButton } from "../Stores/PaymentFacts";
+
+function Decisions({ payment }: { payment: DeskPayment }) {
+  const { t } = useTranslation();
+  const confirmation = useConfirmPayment();
+  const rejection = useRejectPayment();
+  const reversal = useReversePayment();
+  const { id, status, reference } = payment;
+  const params = { id };
+  const seenReference = reference ?? undefined;
+  const words = { amount: formatRupees(payment.amountMinor), store: payment.storeName, reference };
+
+  async function confirmPayment() {
+    const question = {
+      title: t("stores.desk.confirmQuestion", words),
+      message: t("stores.desk.confirmCheck", words),
+      confirmLabel: t("stores.desk.confirmAnswer"),
+    };
+    if (!(await confirm(question))) return;
+    confirmation.fire({ params, body: { seenReference } }, ({ receiptNo }) =>
+      showToast(receiptNo ? t("stores.desk.confirmed", { receiptNo }) : t("stores.desk.setAside")),
+    );
+  }
+
+  const reasonTo = (action: "reject" | "reverse") =>
+    askReason({
+      title: t(`stores.desk.${action}Question`, words),
+      message: t(`stores.desk.${action}Effect`, { points: AWARDS.renewal.points }),
+      fieldLabel: t("common.reason"),
+      confirmLabel: t(`stores.desk.${action}Answer`),
+      destructive: true,
+    });
+
+  async function reject() {
+    const reason = await reasonTo("reject");
+    if (reason) rejection.fire({ params, body: { reason, seenReference } });
+  }
+
+  async function reverse() {
+    const reason = await reasonTo("reverse");
+    if (reason) reversal.fire({ params, body: { reason } });
+  }
+
+  return (
+    <Row wrap gap="sm">
+      {status === "in_review" && (
+        <>
+          <Button grow writes label={t("stores.desk.confirm")} busy={confirmation.busy} onPress={confirmPayment} />
+          <Button grow writes kind="danger" label={t("stores.desk.reject")} busy={rejection.busy} onPress={reject} />
+        </>
+      )}
+      {status === "failed" && reference && (
+        <Button
+          grow
+          writes
+          kind="secondary"
+          label={t("stores.desk.confirmLate")}
+          busy={confirmation.busy}
+          onPress={confirmPayment}
+        />
+      )}
+      <ReceiptButton grow payment={payment} />
+      {status === "succeeded" && (
+        <Button grow writes kind="danger" label={t("stores.desk.reverse")} busy={reversal.busy} onPress={reverse} />
+      )}
+    </Row>
+  );
+}
+
+export function DeskPaymentCard({ payment }: { payment: DeskPayment }) {
+  const { t } = useTranslation();
+  const { confirmedVia, confirmedByName, note } = payment;
+  const ending = describeEnding(t, payment);
+  return (
+    <Card>
+      <Column gap="none">
+        <AppText variant="heading">{payment.storeName}</AppText>
+        <AppText variant="small" color="quiet">
+          {payment.ownerName}
+        </AppText>
+      </Column>
+      <PaymentFacts payment={payment} />
+      {confirmedVia && (
+        <Fact
+          label={t("stores.desk.confirmedBy")}
+          value={confirmedByName ?? t(`stores.desk.confirmers.${confirmedVia}`)}
+        />
+      )}
+      {note && <Fact label={t("stores.desk.note")} value={note} />}
+      {ending && <AppText color="danger">{ending}</AppText>}
+      <Decisions payment={payment} />
+    </Card>
+  );
+}
