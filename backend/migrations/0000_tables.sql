@@ -313,6 +313,15 @@ CREATE TABLE "notification_settings" (
 	"vihaar" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "unsent_reminders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reports_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -467,6 +476,7 @@ ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN K
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unsent_reminders" ADD CONSTRAINT "unsent_reminders_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -509,6 +519,8 @@ CREATE INDEX "point_entries_member_id_created_at_index" ON "point_entries" USING
 CREATE INDEX "products_store_id_seq_index" ON "products" USING btree ("store_id","seq");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_member_id_index" ON "device_tokens" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "unsent_reminders_due_at_index" ON "unsent_reminders" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "unsent_reminders_account_id_index" ON "unsent_reminders" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("target_id","seq") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "stores_next_term_at_index" ON "stores" USING btree ("next_term_at");--> statement-breakpoint

@@ -24,6 +24,8 @@ export interface Database {
   /** Runs `work` while no other instance runs its own. */
   exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
   migrate(): Promise<void>;
+  /** A consistent copy, even while others write. */
+  dumpTo(file: string): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import { MIGRATIONS_DIR } from "../config/paths";
 import { StartupError } from "../config/startup-error";
 import type { ChannelListener, Database, Db } from "./database";
+import { runPostgresTool } from "./postgres-tools";
 
 const STARTUP_LOCK = 7_204_001;
 const RELISTEN_AFTER_MS = 1000;
@@ -64,6 +65,9 @@ export async function openPostgres(connectionString: string, log: Logger, poolSi
       }
     },
     migrate: () => migrate(drizzle({ client: pool }), { migrationsFolder: MIGRATIONS_DIR }),
+    // The scheduler makes its own schema again at the next start.
+    dumpTo: (file) =>
+      runPostgresTool("pg_dump", connectionString, ["--format=custom", "--exclude-schema=pgboss", `--file=${file}`]),
     async close() {
       closed = true;
       await Promise.all([listening?.end(), pool.end()]);
