@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { Webhook } from "standardwebhooks";
 import { ok } from "./api";
 
 export async function addPlan(hub, overrides = {}) {
@@ -26,4 +28,34 @@ export async function openPaidStore(hub, options = {}) {
   const { owner, store, plan } = await openUnpaidStore(hub, options);
   await ok(owner.post(`/stores/${store.id}/pay`));
   return { owner, store: await ok(owner.get("/me/store")), plan };
+}
+
+export async function addProducts({ owner, store }, count) {
+  const added = [];
+  for (let number = 1; number <= count; number++)
+    added.push(await ok(owner.post(`/stores/${store.id}/products`, { name: `Khakhra ${number}`, priceMinor: 12_000 })));
+  return added;
+}
+
+export const UPI_SETTINGS = {
+  PAYMENT_PROVIDER: "upi",
+  UPI_ID: "sangh@examplebank",
+  UPI_NAME: "Sample Sangh & Trust",
+  COMMUNITY_LEGAL_NAME: "Sample Sangh Trust",
+  COMMUNITY_ADDRESS: "1 Sample Road, Jaipur",
+  PAYMENT_WEBHOOK_SECRET: `whsec_${Buffer.alloc(32, "test").toString("base64")}`,
+};
+
+let lastReference = 100_000_000_000;
+export const newReference = () => String(++lastReference);
+
+/** Sends a signed webhook. The signature's age is judged by the real clock. */
+export function sendWebhook(hub, type, data, { secret = UPI_SETTINGS.PAYMENT_WEBHOOK_SECRET, at = new Date() } = {}) {
+  const id = `msg_${randomUUID()}`;
+  const body = JSON.stringify({ type, data });
+  return hub.guest.post("/payments/webhook", body, {
+    "webhook-id": id,
+    "webhook-timestamp": String(Math.floor(at.getTime() / 1000)),
+    "webhook-signature": new Webhook(secret).sign(id, at, body),
+  });
 }
