@@ -7,7 +7,7 @@ export const storesErrors = {
   STORE_OWNER_DELETED: [409, "This store's owner has deleted their account, so it cannot be paid for."],
   PLAN_RETIRED: [409, "This plan is no longer offered. Choose another."],
   PAYMENTS_NOT_SET_UP: [409, "The community has not set up its UPI account yet. Please contact its office."],
-  PAYMENT_IN_REVIEW: [409, "A payment is waiting for confirmation. You can choose another plan once it is settled."],
+  PAYMENT_IN_REVIEW: [409, "Another payment is waiting for confirmation. It must be confirmed or rejected first."],
   PAYMENT_CLOSED: [409, "This payment is already closed."],
   PAYMENT_NOT_SUCCEEDED: [409, "Only a confirmed payment can be reversed."],
   REFERENCE_USED: [409, "This reference belongs to another payment. Check the number."],

@@ -95,7 +95,7 @@ export const treasury: Translated<typeof english.treasury> = {
     name: "પ્લાનનું નામ",
     price: "કિંમત (₹)",
     months: "મહિના",
-    maxProducts: "વસ્તુઓની મર્યાદા",
+    maxProducts: "ઉત્પાદનોની મર્યાદા",
     active: "ઉપલબ્ધ",
     activeHint: "પ્લાન પાછો ખેંચવા આ બંધ કરો.",
   },

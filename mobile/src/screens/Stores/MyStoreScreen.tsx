@@ -17,7 +17,7 @@ function Overview({ store }: { store: OwnStore }) {
     <>
       <StoreSummary store={store}>
         <Row wrap gap="sm">
-          <Chip label={t("stores.editDetails")} onPress={() => navigation.navigate("EditStore")} />
+          <Chip label={t("common.edit")} onPress={() => navigation.navigate("EditStore")} />
           {canChangePlan && <Chip label={t("stores.changePlan")} onPress={() => navigation.navigate("ChangePlan")} />}
           <Chip label={t("stores.history.title")} onPress={() => navigation.navigate("PaymentHistory")} />
         </Row>

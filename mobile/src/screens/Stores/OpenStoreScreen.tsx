@@ -1,12 +1,15 @@
 import { ADULT_AGE, ageOn } from "@hub/contract/age";
 import type { Me } from "@hub/contract/members";
+import { formatRupees } from "@hub/contract/money";
 import type { OwnStore } from "@hub/contract/stores";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useMe } from "../../api/members.api";
 import { useMyStore, useOpenStore, usePlans } from "../../api/stores.api";
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
+import { Row } from "../../components/Layout";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Empty, Loading } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
@@ -14,7 +17,6 @@ import { communityDate } from "../../format/dates";
 import { FormScreen } from "../../forms/FormScreen";
 import { useDraft } from "../../forms/use-draft";
 import { useAppNavigation } from "../../navigation/hooks";
-import { PlanCard } from "./PlanCard";
 import { PlanChooser } from "./PlanChooser";
 import { StepHeader } from "./StepHeader";
 import { Guidelines, StoreFields, useStoreForm, withUploadedLogo } from "./StoreFields";
@@ -45,10 +47,12 @@ function PlanAndDetails({ me }: { me: Me }) {
   return (
     <FormScreen title={t("stores.open.title")} form={form} onSave={save} saveLabel={t("stores.open.toPayment")}>
       <StepHeader step={2} title={t("stores.open.details")} />
+      <Row spread wrap gap="xs">
+        <AppText color="quiet">{`${plan.name} · ${formatRupees(plan.priceMinor)}`}</AppText>
+        <Button kind="plain" label={t("stores.changePlan")} onPress={() => setChoosing(true)} />
+      </Row>
       <StoreFields control={form.control} />
       <Guidelines />
-      <PlanCard plan={plan} />
-      <Button kind="plain" label={t("stores.plans.another")} onPress={() => setChoosing(true)} />
     </FormScreen>
   );
 }

@@ -33,18 +33,19 @@ function ReferenceForm({ payment, onSent }: { payment: Payment; onSent: () => vo
 
   return (
     <FormScreen title={t("stores.upi.title")} form={form} onSave={send} saveLabel={t("stores.upi.submit")}>
-      {payment.status === "created" && payment.upi && <UpiInstructions payment={payment} upi={payment.upi} />}
-      <Card>
-        <AppText variant="heading">{t(payment.reference ? "stores.upi.correct" : "stores.upi.afterPaying")}</AppText>
-        <FormText
-          control={form.control}
-          name="reference"
-          label={t("stores.upi.reference")}
-          hint={t("stores.upi.referenceHint")}
-          inputMode="numeric"
-          onSubmitEditing={send}
-        />
-      </Card>
+      <UpiInstructions payment={payment}>
+        <Card>
+          <AppText variant="heading">{t(payment.reference ? "stores.upi.correct" : "stores.upi.afterPaying")}</AppText>
+          <FormText
+            control={form.control}
+            name="reference"
+            label={t("stores.upi.reference")}
+            hint={t("stores.upi.referenceHint")}
+            inputMode="numeric"
+            onSubmitEditing={send}
+          />
+        </Card>
+      </UpiInstructions>
     </FormScreen>
   );
 }
