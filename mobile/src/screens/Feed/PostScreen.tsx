@@ -1,0 +1,96 @@
+import { commentInput, type Comment, type Post } from "@hub/contract/feed";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useAddComment, useComments, useDeleteComment, usePost } from "../../api/feed.api";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Column, Row } from "../../components/Layout";
+import { ErrorNotice } from "../../components/Notice";
+import { PagedList } from "../../components/PagedList";
+import { QueryScreen } from "../../components/QueryScreen";
+import { Screen } from "../../components/Screen";
+import { FormText } from "../../forms/FormFields";
+import { useDraft } from "../../forms/use-draft";
+import { useSchemaForm } from "../../forms/use-form";
+import { useGoBack, useParams } from "../../navigation/hooks";
+import { showToast } from "../../store/toast.store";
+import { space, TOUCH_TARGET } from "../../theme/metrics";
+import { Byline } from "./Byline";
+import { PostCard } from "./PostCard";
+
+function CommentCard({ comment }: { comment: Comment }) {
+  const { t } = useTranslation();
+  const deletion = useDeleteComment(comment.postId);
+  const remove = () => deletion.fire({ params: { id: comment.id } }, () => showToast(t("feed.comment.deleted")));
+  return (
+    <Card style={styles.comment}>
+      <Byline kind="comment" item={comment} onDelete={remove} />
+      <AppText selectable>{comment.body}</AppText>
+    </Card>
+  );
+}
+
+function CommentForm({ postId }: { postId: string }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(commentInput, { body: "" });
+  const discardDraft = useDraft(`comment.${postId}`, form);
+  const addComment = useAddComment(postId);
+
+  const send = form.submit(async (body) => {
+    await addComment.run({ params: { id: postId }, body });
+    form.reset();
+    await discardDraft();
+    showToast(t("feed.comment.added"));
+  });
+
+  return (
+    <>
+      <ErrorNotice error={form.failure} />
+      <Row gap="sm" style={styles.form}>
+        <Column grow>
+          <FormText
+            control={form.control}
+            name="body"
+            label={t("feed.comment.field")}
+            multiline
+            readOnly={form.busy}
+            style={styles.input}
+          />
+        </Column>
+        <Button writes kind="secondary" label={t("feed.comment.send")} busy={form.busy} onPress={send} />
+      </Row>
+    </>
+  );
+}
+
+function Conversation({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <Screen list title={t("feed.post.title")} footer={<CommentForm postId={post.id} />}>
+      <PagedList
+        pages={useComments(post.id)}
+        header={<PostCard whole post={post} onGone={goBack} />}
+        empty={t("feed.comment.empty")}
+        renderItem={(comment) => <CommentCard comment={comment} />}
+      />
+    </Screen>
+  );
+}
+
+export default function PostScreen() {
+  const { t } = useTranslation();
+  const { id } = useParams<"Post">();
+  return (
+    <QueryScreen title={t("feed.post.title")} query={usePost(id)}>
+      {(post) => <Conversation key={post.id} post={post} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  comment: { marginLeft: space.xl, padding: space.md },
+  form: { alignItems: "flex-end" },
+  input: { minHeight: TOUCH_TARGET, maxHeight: 3 * TOUCH_TARGET, paddingVertical: space.sm },
+});
