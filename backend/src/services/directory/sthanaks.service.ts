@@ -1,0 +1,58 @@
+import type { PageQuery } from "@hub/contract/paging";
+import { problem } from "@hub/contract/problems";
+import type { Sthanak, SthanakInput } from "@hub/contract/sthanaks";
+import { desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import { found, invalidFields } from "../../api-error";
+import type { Context } from "../../context";
+import { seqBefore, toPage } from "../../db/cursor";
+import { whenViolates } from "../../db/errors";
+import { prepared } from "../../db/prepared";
+import { sthanaks } from "../../db/schema/directory.schema";
+import type { Actor } from "../actor";
+import { asEditor, recordRemover } from "../edited-records";
+
+const { seq, ...columns } = getTableColumns(sthanaks);
+
+const page = prepared((db) =>
+  db
+    .select({ seq, sthanak: columns })
+    .from(sthanaks)
+    .where(lt(seq, sql.placeholder("before")))
+    .orderBy(desc(seq))
+    .limit(sql.placeholder("rows")),
+);
+
+export async function listSthanaks(ctx: Context, { cursor, limit }: PageQuery) {
+  const rows = await page(ctx.db).execute({ before: seqBefore(cursor), rows: limit + 1 });
+  return toPage(
+    rows,
+    limit,
+    (row) => row.seq,
+    (row) => row.sthanak,
+  );
+}
+
+export const readSthanak = async (ctx: Context, id: string) =>
+  found(await ctx.db.select(columns).from(sthanaks).where(eq(sthanaks.id, id)));
+
+const saved = (write: Promise<Sthanak[]>) =>
+  write
+    .catch(whenViolates("sthanaks_lat_with_lng", () => invalidFields({ lat: problem("halfAPosition") })))
+    .catch(whenViolates("sthanaks_lng_with_lat", () => invalidFields({ lng: problem("halfAPosition") })))
+    .then(found);
+
+export const createSthanak = (ctx: Context, admin: Actor, input: SthanakInput) =>
+  asEditor(ctx, admin, "sthanak.created", (ctx) => saved(ctx.db.insert(sthanaks).values(input).returning(columns)));
+
+export const updateSthanak = (ctx: Context, admin: Actor, id: string, changes: Partial<SthanakInput>) =>
+  asEditor(ctx, admin, "sthanak.updated", (ctx) =>
+    saved(
+      ctx.db
+        .update(sthanaks)
+        .set({ id, ...changes })
+        .where(eq(sthanaks.id, id))
+        .returning(columns),
+    ),
+  );
+
+export const removeSthanak = recordRemover(sthanaks, "sthanak.deleted");
