@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { useOwnListing } from "../../api/directory.api";
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { QueryState } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
+import { useAppNavigation } from "../../navigation/hooks";
+import { ListingForm } from "./ListingForm";
+import { OpenProofButton, ProfessionalDetails, STATUS_TONES } from "./ProfessionalParts";
+
+/** The form for a member without a listing, and its status from then on. */
+export default function MyListingScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useOwnListing();
+  if (query.data === null) return <ListingForm />;
+
+  const footer = query.data && (
+    <Button
+      writes
+      label={t(query.data.status === "rejected" ? "directory.listing.resubmit" : "common.edit")}
+      onPress={() => navigation.navigate("EditListing")}
+    />
+  );
+  return (
+    <Screen title={t("directory.listing.mine")} footer={footer}>
+      <QueryState query={query}>
+        {(listing) =>
+          listing && (
+            <>
+              <Notice
+                tone={STATUS_TONES[listing.status]}
+                text={t(`directory.listing.${listing.status}`, { reason: listing.rejectReason })}
+              />
+              <ProfessionalDetails professional={listing} />
+              <OpenProofButton reread={query.refetch} />
+            </>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import MapPinIcon from "react-native-heroicons/outline/MapPinIcon";
+import PhoneIcon from "react-native-heroicons/outline/PhoneIcon";
+import { useProfessional } from "../../api/directory.api";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Layout";
+import { QueryState } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
+import { callPhone } from "../../device/links";
+import { openMap } from "../../device/maps";
+import { useParams } from "../../navigation/hooks";
+import { ProfessionalDetails } from "./ProfessionalParts";
+
+export default function ProfessionalScreen() {
+  const { t } = useTranslation();
+  const query = useProfessional(useParams<"Professional">().id);
+  return (
+    <Screen title={t("directory.professionals.detail")}>
+      <QueryState query={query}>
+        {(professional) => (
+          <>
+            <ProfessionalDetails professional={professional} />
+            <Row wrap gap="sm">
+              <Button grow icon={PhoneIcon} label={t("common.call")} onPress={() => callPhone(professional.phone)} />
+              <Button
+                grow
+                kind="secondary"
+                icon={MapPinIcon}
+                label={t("directory.openMap")}
+                onPress={() => openMap({ address: professional.city })}
+              />
+            </Row>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { useNotificationSettings, useSaveNotificationSettings } from "../../api/push.api";
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { QueryState } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
+import { SwitchRow } from "../../components/SwitchRow";
+import { PermissionHint } from "./PermissionHint";
+
+export default function NotificationSettingsScreen() {
+  const { t } = useTranslation();
+  const save = useSaveNotificationSettings();
+  return (
+    <Screen title={t("directory.alerts.title")}>
+      <QueryState query={useNotificationSettings()}>
+        {({ vihaar }) => (
+          <>
+            <Card>
+              <SwitchRow
+                writes
+                label={t("directory.alerts.vihaar")}
+                hint={t("directory.alerts.vihaarHint")}
+                value={vihaar}
+                onChange={(wanted) => save.fire({ body: { vihaar: wanted } })}
+              />
+            </Card>
+            {vihaar && <PermissionHint />}
+            <AppText color="quiet">{t("directory.alerts.whileOpen")}</AppText>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
