@@ -1,0 +1,82 @@
+import { soundOf, type Reading, type Word } from "./word-keys";
+
+const PHRASE_WORDS = 3;
+const SHORTEST_SOUND_PREFIX = 4;
+
+const unique = <Item>(items: Item[]) => [...new Set(items)];
+
+/** Terms hold letters, digits and our own marks, so quoting is all that they need. */
+const lexeme = (term: string) => `'${term}'`;
+const soundKey = ({ sound }: Reading) => `=${sound}`;
+
+/** The words in their first reading, then in their second, and so on. */
+function readAloud(words: Word[]): Reading[][] {
+  const ways = Math.max(0, ...words.map(({ readings }) => readings.length));
+  return Array.from({ length: ways }, (_, way) => words.flatMap(({ readings }) => readings[way] ?? readings[0] ?? []));
+}
+
+const nameAsTyped = (words: Word[]) => `"${words.map(({ typed }) => typed).join(" ")}`;
+
+/** Spaces are left out, so that Kaju Katli is also Kajukatli. */
+const nameBySound = (readings: Reading[]) => `=${soundOf(readings.map(({ spelling }) => spelling).join(""))}`;
+
+const phrasesOf = (readings: Reading[]) => [
+  readings.map(({ spelling }) => spelling).join(" "),
+  readings.map(({ even }) => even).join(" "),
+];
+
+/** A tsvector of the whole name, and of the phrase that begins at each of its words. */
+export function phraseVector(name: Word[]): string {
+  const terms = readAloud(name).flatMap((readings) => [
+    nameBySound(readings),
+    ...readings.flatMap((_, first) => phrasesOf(readings.slice(first, first + PHRASE_WORDS))),
+  ]);
+  return unique([nameAsTyped(name), ...terms]).map(lexeme).join(" ");
+}
+
+const FIELDS = {
+  name: { position: "1A", byStart: true },
+  description: { position: "2B", byStart: false },
+  store: { position: "3C", byStart: true },
+};
+
+/** A tsvector of one field's words. */
+export function keyVector(words: Word[], field: keyof typeof FIELDS): string {
+  const { position, byStart } = FIELDS[field];
+  const keys = words.flatMap(({ readings }) => readings.flatMap((it) => [soundKey(it), ...(byStart ? it.starts : [])]));
+  return unique(keys)
+    .map((key) => `${lexeme(key)}:${position} `)
+    .join("");
+}
+
+/** A tsquery for all the words, the last of which may be unfinished. When `loose`, any of them may be. */
+export function keyQuery(words: Word[], { loose = false, weight = "" } = {}): string {
+  const wordQueries = words.map(({ readings }, place) => {
+    const unfinished = loose || place === words.length - 1;
+    const keys = readings.flatMap((reading) => [
+      `${lexeme(soundKey(reading))}:${loose && reading.sound.length >= SHORTEST_SOUND_PREFIX ? "*" : ""}${weight}`,
+      ...(unfinished ? reading.starts.map((start) => `${lexeme(start)}:*${weight}`) : []),
+    ]);
+    return `(${unique(keys).join("|")})`;
+  });
+  return wordQueries.join("&");
+}
+
+export interface PhraseRange {
+  first: string;
+  last: string;
+  /** The same range as a tsquery. */
+  query: string;
+}
+
+/** Where to look in `search_phrases`, best first: the very name, a name that sounds so, then a phrase within one. */
+export function phraseRanges(words: Word[]): PhraseRange[] {
+  const asked = readAloud(words);
+  const orders = words.length === 2 ? [...asked, ...asked.map((readings) => [...readings].reverse())] : asked;
+  const names = unique([nameAsTyped(words), ...orders.map(nameBySound)]);
+  const starts = words.length > PHRASE_WORDS ? [] : unique(orders.flatMap(phrasesOf));
+  return [
+    ...names.map((name) => ({ first: name, last: name, query: lexeme(name) })),
+    ...starts.map((start) => ({ first: start, last: `${start}\u{10ffff}`, query: `${lexeme(start)}:*` })),
+  ];
+}

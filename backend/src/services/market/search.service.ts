@@ -1,0 +1,78 @@
+import { optionalText } from "@hub/contract/fields";
+import type { MarketProduct, MarketQuery } from "@hub/contract/market";
+import type { Page } from "@hub/contract/paging";
+import { z } from "zod";
+import type { Context } from "../../context";
+import { readCursor, toPage } from "../../db/cursor";
+import { thumbUrl } from "../media/media-urls";
+import { readMatches, readNewest, type Hit } from "./search-statements";
+import { keyQuery, phraseRanges } from "./search-terms";
+import { withCorrections } from "./vocabulary.service";
+import { wordsOf, type Word } from "./word-keys";
+
+const MAX_QUERY_WORDS = 16;
+
+/** Whether the search is the loose one, then the last hit's step, its phrase past the range's start, and its age. */
+const position = z.tuple([
+  z.boolean(),
+  z.int32(),
+  z.string().refine((phrase) => optionalText(400).safeParse(phrase).success),
+  z.int(),
+]);
+type Position = z.output<typeof position>;
+
+const startOf = (loose: boolean): Position => [loose, 0, "", Number.MIN_SAFE_INTEGER];
+
+const pagingValues = (ctx: Context, { category, city, limit }: MarketQuery, after: Position) => {
+  const [, afterStep, afterPhrase, afterAge] = after;
+  return { category, city, limit: limit + 1, now: ctx.clock.now(), afterStep, afterPhrase, afterAge };
+};
+
+const present = (hit: Hit): MarketProduct => ({
+  id: hit.id,
+  name: hit.name,
+  priceMinor: hit.priceMinor,
+  mrpMinor: hit.mrpMinor,
+  unit: hit.unit,
+  thumbUrl: thumbUrl(hit.imageId),
+  inStock: hit.inStock,
+  store: { id: hit.storeId, name: hit.storeName },
+});
+
+async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], after: Position) {
+  const [loose, afterStep] = after;
+  const words = loose ? await withCorrections(ctx, typed) : typed;
+  const ranges = phraseRanges(words);
+  const queryOfFirst = (count: number) =>
+    ranges
+      .slice(0, count)
+      .map((range) => range.query)
+      .join("|");
+  const remaining = ranges.map((range, step) => ({ ...range, step })).filter(({ step }) => step >= afterStep);
+
+  const hits = await readMatches(ctx.db).execute({
+    ...pagingValues(ctx, query, after),
+    steps: remaining.map(({ step }) => step),
+    firsts: remaining.map(({ first }) => first),
+    lasts: remaining.map(({ last }) => last),
+    earlierRanges: remaining.map(({ step }) => queryOfFirst(step) || null),
+    allRanges: queryOfFirst(ranges.length),
+    anywhere: keyQuery(words, { loose }),
+    inName: keyQuery(words, { loose, weight: "A" }),
+  });
+  const positionOf = ({ step, phrase, age }: Hit) => [loose, step, phrase.slice(ranges[step]?.first.length), age];
+  return toPage(hits, query.limit, positionOf, present);
+}
+
+export async function searchMarket(ctx: Context, query: MarketQuery): Promise<Page<MarketProduct>> {
+  const after = readCursor(query.cursor, position);
+  if (query.q === "") {
+    const hits = await readNewest(ctx.db).execute(pagingValues(ctx, query, after ?? startOf(false)));
+    return toPage(hits, query.limit, ({ age }) => [false, 0, "", age], present);
+  }
+
+  const words = wordsOf(query.q).slice(0, MAX_QUERY_WORDS);
+  if (words.length === 0) return { items: [], nextCursor: null };
+  const page = await pageOfMatches(ctx, query, words, after ?? startOf(false));
+  return after || page.items.length > 0 ? page : pageOfMatches(ctx, query, words, startOf(true));
+}
