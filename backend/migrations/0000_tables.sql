@@ -139,6 +139,40 @@ CREATE TABLE "posts" (
 	CONSTRAINT "posts_at_most_four_images" CHECK (cardinality("posts"."image_ids") <= 4)
 );
 --> statement-breakpoint
+CREATE TABLE "search_phrases" (
+	"phrase" text collate "C" NOT NULL,
+	"age" bigint NOT NULL,
+	"store_id" uuid NOT NULL,
+	"previous" text collate "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_products" (
+	"product_seq" bigint PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"name_words" smallint NOT NULL,
+	"keys" "tsvector" NOT NULL,
+	"phrases" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_stores" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"keys" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"form" text collate "C" NOT NULL,
+	"spelling" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_visits" (
+	"store_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"views" integer NOT NULL,
+	"contacts" integer NOT NULL,
+	CONSTRAINT "store_visits_store_id_day_subject_id_pk" PRIMARY KEY("store_id","day","subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "matri_interests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "matri_interests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -456,6 +490,9 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_members_id_fk" FOREIGN
 ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_products" ADD CONSTRAINT "search_products_product_seq_products_seq_fk" FOREIGN KEY ("product_seq") REFERENCES "public"."products"("seq") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_stores" ADD CONSTRAINT "search_stores_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_visits" ADD CONSTRAINT "store_visits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_from_member_id_members_id_fk" FOREIGN KEY ("from_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_to_member_id_members_id_fk" FOREIGN KEY ("to_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matri_interests" ADD CONSTRAINT "matri_interests_from_profile_id_matri_profiles_id_fk" FOREIGN KEY ("from_profile_id") REFERENCES "public"."matri_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -499,6 +536,10 @@ CREATE INDEX "comments_post_id_seq_index" ON "comments" USING btree ("post_id","
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "posts_feed" ON "posts" USING btree ("seq") WHERE "posts"."status" = 'visible';--> statement-breakpoint
 CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "search_phrases_in_order" ON "search_phrases" USING btree ("phrase","age","store_id","previous");--> statement-breakpoint
+CREATE INDEX "search_products_keys_index" ON "search_products" USING gin ("keys") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "search_products_store_id_index" ON "search_products" USING btree ("store_id");--> statement-breakpoint
+CREATE INDEX "search_words_form_spelling_index" ON "search_words" USING btree ("form","spelling");--> statement-breakpoint
 CREATE UNIQUE INDEX "matri_interests_one_per_pair" ON "matri_interests" USING btree (least("from_member_id", "to_member_id"),greatest("from_member_id", "to_member_id")) WHERE "matri_interests"."status" = 'declined' or ("matri_interests"."from_profile_id" is not null and "matri_interests"."to_profile_id" is not null);--> statement-breakpoint
 CREATE INDEX "matri_interests_from_member_id_created_at_index" ON "matri_interests" USING btree ("from_member_id","created_at");--> statement-breakpoint
 CREATE INDEX "matri_interests_to_member_id_index" ON "matri_interests" USING btree ("to_member_id");--> statement-breakpoint

@@ -90,10 +90,10 @@ export const marketEndpoints = {
   }),
   poster: endpoint({
     method: "get",
-    path: "/stores/:id/poster",
-    access: "member",
-    summary: "An A4 poster whose QR code opens the caller's public store page",
-    download: "application/pdf",
+    path: "/shop/:id/poster",
+    access: "open",
+    summary: "A poster to print, whose QR code opens the store's public page",
+    download: "text/html",
   }),
   publicPage: endpoint({
     method: "get",

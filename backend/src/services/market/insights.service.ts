@@ -13,7 +13,12 @@ import { storeIsPublic } from "../stores/store-visibility";
 const TOP_PRODUCTS = 5;
 
 /** Counts nothing for the owner, or for what the member could not have seen. */
-export async function countVisit(ctx: Context, actor: Actor, storeId: string, { kind, productId }: Visit): Promise<void> {
+export async function countVisit(
+  ctx: Context,
+  actor: Actor,
+  storeId: string,
+  { kind, productId }: Visit,
+): Promise<void> {
   const productIsShown = sql`exists (select from ${products}
     where ${products.id} = ${productId} and ${products.storeId} = ${stores.id} and not ${products.hidden})`;
   await ctx.db.execute(sql`

@@ -43,7 +43,11 @@ export async function indexStore(ctx: Context, store: { id: string; name: string
   const changed = await ctx.db
     .insert(searchStores)
     .values({ storeId: store.id, keys })
-    .onConflictDoUpdate({ target: searchStores.storeId, set: { keys }, setWhere: sql`${searchStores.keys} <> excluded.keys` })
+    .onConflictDoUpdate({
+      target: searchStores.storeId,
+      set: { keys },
+      setWhere: sql`${searchStores.keys} <> excluded.keys`,
+    })
     .returning({ storeId: searchStores.storeId });
   if (changed.length === 0) return;
 

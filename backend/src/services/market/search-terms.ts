@@ -31,7 +31,9 @@ export function phraseVector(name: Word[]): string {
     nameBySound(readings),
     ...readings.flatMap((_, first) => phrasesOf(readings.slice(first, first + PHRASE_WORDS))),
   ]);
-  return unique([nameAsTyped(name), ...terms]).map(lexeme).join(" ");
+  return unique([nameAsTyped(name), ...terms])
+    .map(lexeme)
+    .join(" ");
 }
 
 const FIELDS = {

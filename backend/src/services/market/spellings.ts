@@ -48,7 +48,9 @@ const IAST_TO_EVERYDAY: Rule[] = [
 ];
 
 const romanise = (devanagari: string) =>
-  rewrite(Sanscript.t(devanagari, "devanagari", "iast"), IAST_TO_EVERYDAY).normalize("NFD").replace(/[^a-z]/g, "");
+  rewrite(Sanscript.t(devanagari, "devanagari", "iast"), IAST_TO_EVERYDAY)
+    .normalize("NFD")
+    .replace(/[^a-z]/g, "");
 
 /** An English word's silent e, as in cake and rice, which Indic letters write as it sounds. */
 const SILENT_E: Rule[] = [
@@ -64,7 +66,9 @@ const SILENT_E: Rule[] = [
 export function spellingsOf(word: string): string[] {
   if (!isIndic(word)) return [...new Set([word, rewrite(word, SILENT_E)])];
   const devanagari = rewrite(
-    word.replace(/\p{Script=Gujarati}/gu, (letter) => String.fromCharCode(letter.charCodeAt(0) - GUJARATI_TO_DEVANAGARI)),
+    word.replace(/\p{Script=Gujarati}/gu, (letter) =>
+      String.fromCharCode(letter.charCodeAt(0) - GUJARATI_TO_DEVANAGARI),
+    ),
     MODERN_SIGNS,
   );
   return [...new Set([devanagari, devanagari.replace(FLAP, "र")])].map((reading) => romanise(reading) || word);

@@ -41,7 +41,10 @@ function withinOneTypo(a: string, b: string): boolean {
   while (at < a.length && a[at] === b[at]) at++;
   const restEqual = (skipA: number, skipB: number) => a.slice(at + skipA) === b.slice(at + skipB);
   return (
-    restEqual(1, 1) || restEqual(1, 0) || restEqual(0, 1) || (a[at] === b[at + 1] && a[at + 1] === b[at] && restEqual(2, 2))
+    restEqual(1, 1) ||
+    restEqual(1, 0) ||
+    restEqual(0, 1) ||
+    (a[at] === b[at + 1] && a[at + 1] === b[at] && restEqual(2, 2))
   );
 }
 

@@ -61,7 +61,12 @@ export interface Word {
 
 export function readingOf(spelling: string): Reading {
   const even = rewrite(spelling, EVEN);
-  return { spelling, even, starts: [...new Set([spelling, even, even.replace(INNER_A, "")])], sound: soundOfEven(even) };
+  return {
+    spelling,
+    even,
+    starts: [...new Set([spelling, even, even.replace(INNER_A, "")])],
+    sound: soundOfEven(even),
+  };
 }
 
 /** What is left of an English word in Indic letters, whose vowels follow the ear: cotton, कॉटन. */

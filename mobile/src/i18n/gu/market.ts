@@ -2,7 +2,87 @@ import type * as contract from "@hub/contract/errors/market.errors";
 import type * as english from "../en/market";
 import type { Translated } from "../languages";
 
-export const market: Translated<typeof english.market> = {};
+export const market: Translated<typeof english.market> = {
+  show: "બતાવો",
+  views: {
+    products: "પ્રોડક્ટ",
+    businesses: "દુકાનો",
+  },
+  search: {
+    products: "પ્રોડક્ટ શોધો",
+    businesses: "દુકાનો શોધો",
+  },
+  category: "શ્રેણી",
+  none: {
+    products: "હજી કોઈ પ્રોડક્ટ નથી. કોઈ દુકાન ઉમેરશે એટલે અહીં દેખાશે.",
+    businesses: "હજી કોઈ દુકાન નથી. પહેલી દુકાન તમારી હોઈ શકે.",
+  },
+  noMatch: "“{{text}}” માટે કંઈ મળ્યું નથી. ઓછા શબ્દોથી કે બીજા નામથી શોધો.",
+  noneInFilter: "આ શહેર અને શ્રેણીમાં કંઈ મળ્યું નથી.",
+  clearFilters: "બધે શોધો",
+  invitation: {
+    title: "તમારો વેપાર છે?",
+    from: "પ્લાન {{price}} થી શરૂ",
+    open: "દુકાન ખોલો",
+  },
+  store: "દુકાન",
+  product: "પ્રોડક્ટ",
+  photos: "ફોટા",
+  mrp: "MRP {{price}}",
+  inStock: "સ્ટોકમાં છે",
+  outOfStock: "સ્ટોકમાં નથી",
+  hidden: "છુપાવેલી",
+  soldBy: "વેચનાર: {{store}}, {{city}}",
+  website: "વેબસાઇટ: {{address}}",
+  emptyStore: "હજી કોઈ પ્રોડક્ટ નથી. શું મળે છે તે વેચનારને પૂછો.",
+  storeNotPublic: "આ દુકાન ચાલુ નથી, તેથી ગ્રાહકો તેને જોઈ શકતા નથી.",
+  report: {
+    store: "આ દુકાનની ફરિયાદ કરો",
+    product: "આ પ્રોડક્ટની ફરિયાદ કરો",
+  },
+  contact: {
+    button: "વેચનારનો સંપર્ક કરો",
+    direct: "ઑર્ડર અને ચુકવણી સીધાં વેચનાર સાથે થાય છે.",
+    whatsApp: "WhatsApp પર સંદેશ મોકલો",
+    aboutProduct: "જય જિનેન્દ્ર! મેં {{community}} પર {{product}} ({{price}}) જોયું. શું તે મળી શકશે?",
+    aboutStore: "જય જિનેન્દ્ર! મેં {{community}} પર તમારી દુકાન {{store}} જોઈ.",
+  },
+  insights: {
+    title: "દુકાનના આંકડા",
+    period: "સમયગાળો",
+    days: "{{days}} દિવસ",
+    totals: {
+      views: "વ્યૂ, {{days}} દિવસ",
+      contacts: "સંપર્ક ટૅપ",
+    },
+    daily: {
+      views: "રોજના વ્યૂ",
+      contacts: "રોજના સંપર્ક ટૅપ",
+    },
+    views_one: "{{count}} વ્યૂ",
+    views_other: "{{count}} વ્યૂ",
+    contacts_one: "{{count}} સંપર્ક ટૅપ",
+    contacts_other: "{{count}} સંપર્ક ટૅપ",
+    top: "સૌથી વધુ જોવાયેલી પ્રોડક્ટ",
+    noTop: "આ દિવસોમાં કોઈ પ્રોડક્ટ ખોલાઈ નથી. સ્પષ્ટ નામ અને ફોટાથી ગ્રાહકો તેને સહેલાઈથી શોધી શકે છે.",
+    privacy: "આમાં ઍપના સભ્યો ગણાય છે. તમારી પોતાની મુલાકાત ગણાતી નથી, અને કોણે જોયું તે કદી નોંધાતું નથી.",
+  },
+  share: {
+    title: "દુકાન શેર કરો",
+    switch: "દુકાનનું જાહેર પેજ",
+    hint: "લિંકથી કોઈ પણ, સાઇન ઇન કર્યા વગર, તમારી પ્રોડક્ટ, ભાવ અને દુકાનનો ફોન નંબર જોઈ શકે છે.",
+    off: "અત્યારે તમારી દુકાન ફક્ત સભ્યો જ જુએ છે. લિંક અને કાઉન્ટર માટે QR પોસ્ટર મેળવવા પેજ ચાલુ કરો.",
+    notActive: "તમારી દુકાન ચાલુ હોય ત્યારે જ પેજ ખૂલે છે.",
+    noStore: "શેર કરવા માટે હજી તમારી કોઈ દુકાન નથી.",
+    qr: "તમારી દુકાનના પેજનો QR કોડ",
+    copy: "લિંક કૉપિ કરો",
+    copied: "લિંક કૉપિ થઈ ગઈ",
+    open: "પેજ ખોલો",
+    whatsApp: "WhatsApp પર મોકલો",
+    message: "{{store}} ની પ્રોડક્ટ અને ભાવ જુઓ: {{url}}",
+    poster: "QR પોસ્ટર છાપો",
+  },
+};
 
 export const marketErrors: Record<keyof typeof contract.marketErrors, string> = {};
 
