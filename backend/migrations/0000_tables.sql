@@ -558,6 +558,7 @@ CREATE INDEX "store_terms_store_id_ends_at_index" ON "store_terms" USING btree (
 CREATE INDEX "point_entries_member_id_seq_index" ON "point_entries" USING btree ("member_id","seq");--> statement-breakpoint
 CREATE INDEX "point_entries_member_id_created_at_index" ON "point_entries" USING btree ("member_id","created_at");--> statement-breakpoint
 CREATE INDEX "products_store_id_seq_index" ON "products" USING btree ("store_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "products_sku_once_per_store" ON "products" USING btree ("store_id",lower("sku")) WHERE "products"."sku" is not null;--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_member_id_index" ON "device_tokens" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "unsent_reminders_due_at_index" ON "unsent_reminders" USING btree ("due_at");--> statement-breakpoint

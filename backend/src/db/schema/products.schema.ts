@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId, sequence, uploadIds } from "../columns";
 import { stores } from "./stores.schema";
 
@@ -26,5 +26,8 @@ export const products = pgTable(
     check("products_price_positive", sql`${table.priceMinor} > 0`),
     check("products_mrp_not_below_price", sql`${table.mrpMinor} >= ${table.priceMinor}`),
     index().on(table.storeId, table.seq),
+    uniqueIndex("products_sku_once_per_store")
+      .on(table.storeId, sql`lower(${table.sku})`)
+      .where(sql`${table.sku} is not null`),
   ],
 );

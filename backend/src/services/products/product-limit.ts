@@ -1,0 +1,32 @@
+import { eq, not, sql } from "drizzle-orm";
+import { ApiError, found } from "../../api-error";
+import type { Context } from "../../context";
+import { products } from "../../db/schema/products.schema";
+import { productLimitInForce, type StoreRow } from "../stores/store-access";
+
+/** How many products a write adds, and by how many it raises the number that buyers can see. */
+export interface Growth {
+  added: number;
+  shown: number;
+}
+
+/** The limit in force, and by how many products `growth` would pass it. */
+export async function excessOf(ctx: Context, store: StoreRow, growth: Growth) {
+  const limit = await productLimitInForce(ctx, store);
+  const now = found(
+    await ctx.db
+      .select({ all: sql<number>`count(*)`, shown: sql<number>`count(*) filter (where ${not(products.hidden)})` })
+      .from(products)
+      .where(eq(products.storeId, store.id)),
+  );
+  // A store that is already past a lowered limit may still do whatever does not grow it.
+  const past = (count: number, more: number) => Math.min(more, count + more - limit);
+  return { limit, excess: Math.max(0, past(now.all, growth.added), past(now.shown, growth.shown)) };
+}
+
+/** Call it while holding the store's lock, so that parallel writes count one another. */
+export async function requireRoom(ctx: Context, store: StoreRow, growth: Growth): Promise<void> {
+  if (growth.added <= 0 && growth.shown <= 0) return;
+  const { limit, excess } = await excessOf(ctx, store, growth);
+  if (excess > 0) throw new ApiError("PRODUCT_LIMIT_REACHED", { limit });
+}
