@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useOwnListing } from "../../api/directory.api";
+import { useMe } from "../../api/members.api";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
+import { QueryScreen } from "../../components/QueryScreen";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { useAppNavigation } from "../../navigation/hooks";
@@ -13,7 +15,14 @@ export default function MyListingScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useOwnListing();
-  if (query.data === null) return <ListingForm />;
+  const me = useMe();
+  // The form starts from the member's own city and phone.
+  if (query.data === null)
+    return (
+      <QueryScreen title={t("directory.listing.mine")} query={me}>
+        {() => <ListingForm />}
+      </QueryScreen>
+    );
 
   const footer = query.data && (
     <Button

@@ -143,7 +143,7 @@ export const TEXTS: StarterText[] = [
 पावंति अविग्घेणं, जीवा अयरामरं ठाणं ॥
 
 इअ संथुओ महायस, भत्तिब्भर निब्भरेण हिअएण ।
-ता देव दिज्ज बोहिं, भवे भवे पास जिणचंद ॥`,
+ता देव दिज्झ बोहिं, भवे भवे पास जिणचंद ॥`,
     meaning: {
       en: "A hymn to Parshvanath, who is free of karma and takes troubles away. Even a simple bow to him bears much fruit, and right faith in him is worth more than a wishing jewel. With a full heart I ask him for insight, in life after life.",
       hi: "कर्मों से मुक्त और उपसर्ग हरने वाले पार्श्वनाथ की स्तुति। उन्हें किया एक प्रणाम भी बहुत फल देता है, और उनका सम्यक्त्व चिंतामणि से बढ़कर है। भक्ति भरे हृदय से मैं उनसे हर भव में बोधि माँगता हूँ।",
