@@ -1,10 +1,12 @@
 import type { OwnStore } from "@hub/contract/stores";
 import { useTranslation } from "react-i18next";
 import { useCanPurchase } from "../../api/stores.api";
+import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chips";
 import { Row } from "../../components/Layout";
 import { Screen } from "../../components/Screen";
 import { useAppNavigation } from "../../navigation/hooks";
+import { InsightsCard } from "../Market/InsightsCard";
 import { WithMyStore } from "./StoreGates";
 import { StoreNotice } from "./StoreNotice";
 import { StoreSummary } from "./StoreSummary";
@@ -23,6 +25,15 @@ function Overview({ store }: { store: OwnStore }) {
         </Row>
       </StoreSummary>
       <StoreNotice store={store} />
+      {store.expiresAt && <InsightsCard storeId={store.id} />}
+      <Row wrap gap="sm">
+        <Button
+          grow
+          kind="secondary"
+          label={t("stores.shareStore")}
+          onPress={() => navigation.navigate("ShareStore")}
+        />
+      </Row>
     </>
   );
 }
