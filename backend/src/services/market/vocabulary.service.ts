@@ -3,7 +3,7 @@ import type { Context } from "../../context";
 import { prepared } from "../../db/prepared";
 import { searchWords } from "../../db/schema/market.schema";
 import { isIndic } from "./spellings";
-import { readingOf, skeletonOf, type Reading, type Word } from "./word-keys";
+import { readingOf, skeletonOf, soundOf, type Reading, type Word } from "./word-keys";
 
 const MAX_CORRECTIONS = 3;
 
@@ -72,6 +72,9 @@ const formsOf = (word: Word) => [
     .flatMap(({ spelling, sound }) => [spelling, sound, ...withOneLetterLess(spelling), ...withOneLetterLess(sound)]),
 ];
 
+const firstFew = (readings: Reading[]) =>
+  [...new Map(readings.map((reading) => [reading.sound, reading])).values()].slice(0, MAX_CORRECTIONS);
+
 /** The known words of the likeliest kind: a slip in the spelling, a loanword in the other script, a slip in the sound. */
 function likeliest(word: Word, entries: { form: string; reading: Reading }[]): Reading[] {
   const loanForms = otherScriptForms(word);
@@ -82,7 +85,27 @@ function likeliest(word: Word, entries: { form: string; reading: Reading }[]): R
     entries.filter(({ reading }) => word.readings.some((it) => isTypoOf(it.sound, reading.sound))),
   ];
   const best = kinds.find((kind) => kind.length > 0) ?? [];
-  return [...new Map(best.map(({ reading }) => [reading.sound, reading])).values()].slice(0, MAX_CORRECTIONS);
+  return firstFew(best.map(({ reading }) => reading));
+}
+
+const LETTERS = Array.from("abcdefghijklmnopqrstuvwxyz");
+
+/** Every spelling of six letters or more that one typo could have turned into this one. */
+function originsOf(typed: string): string[] {
+  const origins = Array.from(`${typed} `).flatMap((_, at) => {
+    const [head, letter, tail] = [typed.slice(0, at), typed.charAt(at), typed.slice(at + 1)];
+    const withAnother = LETTERS.flatMap((other) => [head + other + tail, head + other + letter + tail]);
+    return [head + tail, head + tail.charAt(0) + letter + tail.slice(1), ...withAnother];
+  });
+  return origins.filter((origin) => origin.length >= 6);
+}
+
+/** For a typo in a spelling that no product has: some hundred guesses, so it is the last resort. */
+async function guessBySound(ctx: Context, { typed }: Word): Promise<Reading[]> {
+  if (!/^[a-z]{5,16}$/.test(typed)) return [];
+  const sounds = new Set(originsOf(typed).map(soundOf));
+  const rows = await readEntries(ctx.db).execute({ forms: [...sounds] });
+  return firstFew(rows.map(({ spelling }) => readingOf(spelling)).filter(({ sound }) => sounds.has(sound)));
 }
 
 /** The words with what may have been meant as further readings. While any word is unknown, known ones are left alone. */
@@ -94,9 +117,12 @@ export async function withCorrections(ctx: Context, words: Word[]): Promise<Word
     (word) => word.readings.some(isCorrectable) && !entries.some(({ reading }) => soundsLike(word, reading)),
   );
 
-  return words.map((word) => {
-    if (unknown.length > 0 && !unknown.includes(word)) return word;
-    const others = entries.filter(({ reading }) => !soundsLike(word, reading));
-    return { ...word, readings: [...likeliest(word, others), ...word.readings] };
-  });
+  return Promise.all(
+    words.map(async (word) => {
+      if (unknown.length > 0 && !unknown.includes(word)) return word;
+      const near = likeliest(word, entries.filter(({ reading }) => !soundsLike(word, reading)));
+      const meant = near.length === 0 && word === unknown[0] ? await guessBySound(ctx, word) : near;
+      return { ...word, readings: [...meant, ...word.readings] };
+    }),
+  );
 }

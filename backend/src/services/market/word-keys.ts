@@ -12,7 +12,7 @@ const EVEN: Rule[] = [
   [/oo/g, "u"],
   [/oa|[ao]u|[ao]w(?![aeiou])/g, "o"],
   [/w/g, "v"],
-  [/m(?=[pb])/g, "n"],
+  [/m(?=[pbf])/g, "n"],
   [/(?<=.[kgjtdbs]|.c|^ch)h+/g, ""],
   [/([a-z])\1+/g, "$1"],
 ];
