@@ -1,8 +1,8 @@
 CREATE FUNCTION add_search_phrases() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO search_phrases (phrase, age, store_id, previous)
-  SELECT sorted[place], -NEW.product_seq, NEW.store_id, coalesce(sorted[place - 1], '')
-  FROM tsvector_to_array(NEW.phrases) AS sorted, generate_subscripts(sorted, 1) AS place;
+  SELECT sorted[place], -product_seq, store_id, coalesce(sorted[place - 1], '')
+  FROM written, tsvector_to_array(phrases) AS sorted, generate_subscripts(sorted, 1) AS place;
   RETURN NULL;
 END
 $$;
@@ -14,9 +14,12 @@ BEGIN
 END
 $$;
 --> statement-breakpoint
--- Triggers fire in the order of their names, so an update drops before it adds.
-CREATE TRIGGER phrases_1_drop AFTER DELETE OR UPDATE OF phrases ON search_products
+-- Row triggers fire before statement triggers, so an update drops before it adds.
+CREATE TRIGGER drop_phrases AFTER DELETE OR UPDATE ON search_products
   FOR EACH ROW EXECUTE FUNCTION drop_search_phrases();
 --> statement-breakpoint
-CREATE TRIGGER phrases_2_add AFTER INSERT OR UPDATE OF phrases ON search_products
-  FOR EACH ROW EXECUTE FUNCTION add_search_phrases();
+CREATE TRIGGER add_phrases AFTER INSERT ON search_products REFERENCING NEW TABLE AS written
+  FOR EACH STATEMENT EXECUTE FUNCTION add_search_phrases();
+--> statement-breakpoint
+CREATE TRIGGER renew_phrases AFTER UPDATE ON search_products REFERENCING NEW TABLE AS written
+  FOR EACH STATEMENT EXECUTE FUNCTION add_search_phrases();

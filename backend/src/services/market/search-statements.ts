@@ -79,9 +79,12 @@ const newestHits = sql`
   where seq < -${afterAge} and ${inFilteredStore(sql`store_id`)}
   order by seq desc`;
 
+/** The fixed limit, the largest page and one more, keeps the plan's cost below where PostgreSQL spends 50 ms compiling it. */
 const pageOfHits = (hits: SQL) =>
   prepared((db) =>
-    db.select(hitColumns).from(sql`(select * from (${hits} offset 0) as hit, ${card} limit ${limit}) as page`),
+    db
+      .select(hitColumns)
+      .from(sql`(select * from (${hits} offset 0) as hit, ${card} limit 101) as page limit ${limit}`),
   );
 
 export const readMatches = pageOfHits(sql`(${phraseHits}) union all (${keyHits})`);

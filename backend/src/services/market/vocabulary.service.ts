@@ -120,7 +120,10 @@ export async function withCorrections(ctx: Context, words: Word[]): Promise<Word
   return Promise.all(
     words.map(async (word) => {
       if (unknown.length > 0 && !unknown.includes(word)) return word;
-      const near = likeliest(word, entries.filter(({ reading }) => !soundsLike(word, reading)));
+      const near = likeliest(
+        word,
+        entries.filter(({ reading }) => !soundsLike(word, reading)),
+      );
       const meant = near.length === 0 && word === unknown[0] ? await guessBySound(ctx, word) : near;
       return { ...word, readings: [...meant, ...word.readings] };
     }),
