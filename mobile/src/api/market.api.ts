@@ -1,4 +1,5 @@
 import { marketEndpoints, type MarketQuery, type Visit } from "@hub/contract/market";
+import { productEndpoints } from "@hub/contract/products";
 import { storeEndpoints } from "@hub/contract/stores";
 import { useEffect } from "react";
 import { call } from "./client";
@@ -15,6 +16,8 @@ export const useBusinesses = (query: MarketFilters, enabled: boolean) =>
   usePages(marketEndpoints.businesses, { query }, browsing(query, enabled));
 
 export const useStorePage = (id: string) => useRead(storeEndpoints.read, { params: { id } });
+export const useStoreShelf = (id: string) => usePages(productEndpoints.list, { params: { id } });
+export const useProductPage = (id: string) => useRead(productEndpoints.read, { params: { id } });
 
 export const useInsights = (id: string, days: number) =>
   useRead(marketEndpoints.insights, { params: { id }, query: { days } }, { keepPrevious: true, saved: true });

@@ -1,0 +1,59 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Column, Row } from "../../components/Layout";
+import { Picture } from "../../components/Picture";
+import { Tappable } from "../../components/Tappable";
+import { colors } from "../../theme/colors";
+import { radius } from "../../theme/metrics";
+
+/** Photos that can be swiped through, or picked by their thumbnails. */
+export function Gallery({ name, urls }: { name: string; urls: string[] }) {
+  const { t } = useTranslation();
+  const strip = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [shown, setShown] = useState(0);
+
+  if (urls.length <= 1) return <Picture url={urls[0]} name={name} full={urls.length > 0} aspectRatio={urls[0] ? 1 : 2} />;
+  return (
+    <Column gap="sm">
+      <ScrollView
+        ref={strip}
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
+        style={styles.strip}
+      >
+        {urls.map((url) => (
+          <View key={url} style={{ width }}>
+            <Picture full url={url} name={name} />
+          </View>
+        ))}
+      </ScrollView>
+      <Row wrap gap="sm" role="radiogroup" aria-label={t("market.photos")}>
+        {urls.map((url, place) => (
+          <Tappable
+            key={url}
+            role="radio"
+            aria-checked={place === shown}
+            aria-label={t("photos.numbered", { number: place + 1 })}
+            onPress={() => strip.current?.scrollTo({ x: place * width })}
+            style={[styles.thumb, place === shown && styles.shownThumb]}
+          >
+            <Picture url={url} name={name} size={48} />
+          </Tappable>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, width: "100%", aspectRatio: 1 },
+  thumb: { padding: 2, borderWidth: 2, borderRadius: radius.md, borderColor: "transparent" },
+  shownThumb: { borderColor: colors.action },
+});
