@@ -57,7 +57,7 @@ test("pages hold every match once", async () => {
   for (const q of ["", "papad", "pappadd", "papadz"]) {
     const whole = (await search(buyer, { q, city, limit: 100 })).items.map(({ id }) => id);
     const paged = [];
-    for (let cursor = ""; cursor !== null; ) {
+    for (let cursor = ""; cursor !== null;) {
       const page = await search(buyer, { q, city, limit: 3, cursor });
       paged.push(...page.items.map(({ id }) => id));
       cursor = page.nextCursor;
@@ -93,15 +93,35 @@ test("filters take a city by any of its names, and unpaid stores stay out", asyn
   await stock(hub, (await openUnpaidStore(hub, { plan, city: "Ahmedabad", category: "books" })).store, ["Pothi"]);
   const filters = { city: " અમદાવાદ ", category: "books" };
   const { items } = await search(buyer, { q: "pothi", ...filters });
-  assert.deepEqual(items.map(({ id, store }) => [id, store]), [[rows[0].id, { id: store.id, name: "Gyan Pustak" }]]);
+  assert.deepEqual(
+    items.map(({ id, store }) => [id, store]),
+    [[rows[0].id, { id: store.id, name: "Gyan Pustak" }]],
+  );
   assert.deepEqual((await search(buyer, { q: "pothi", category: "food" })).items, []);
   for (const query of [filters, { q: "ज्ञान" }])
-    assert.deepEqual((await ok(buyer.get(`/stores?${new URLSearchParams(query)}`))).items.map(({ id }) => id), [store.id]);
+    assert.deepEqual(
+      (await ok(buyer.get(`/stores?${new URLSearchParams(query)}`))).items.map(({ id }) => id),
+      [store.id],
+    );
 });
 
 test("odd queries get a normal reply", async () => {
   await shop(["🙏", "%", "ॐ ऽ", "x".repeat(80)]);
-  for (const q of ["%", "'", "&", "🙏🙏", "\\", "a:* | !b", "ऽ", "ं", "்த", "𝐀𠀀", "h", "z ".repeat(100), "ﷺ".repeat(80)]) {
+  for (const q of [
+    "%",
+    "'",
+    "&",
+    "🙏🙏",
+    "\\",
+    "a:* | !b",
+    "ऽ",
+    "ं",
+    "்த",
+    "𝐀𠀀",
+    "h",
+    "z ".repeat(100),
+    "ﷺ".repeat(80),
+  ]) {
     await search(buyer, { q });
     await ok(buyer.get(`/stores?${new URLSearchParams({ q })}`));
   }
@@ -145,7 +165,12 @@ test("the public page and poster are off until switched on, and keep the owner's
   const { url } = await ok(owner.get(`/stores/${store.id}/share-link`));
   assert.equal(url, `https://hub.example.org/shop/${store.id}`);
   const [page, poster] = await Promise.all(paths.map(async (path) => String(await ok(hub.guest.get(path)))));
-  for (const part of [`og:title" content="&quot;&lt;i&gt;A &amp; B"`, `og:url" content="${url}"`, "&lt;i&gt;Mukhwas", "₹120"])
+  for (const part of [
+    `og:title" content="&quot;&lt;i&gt;A &amp; B"`,
+    `og:url" content="${url}"`,
+    "&lt;i&gt;Mukhwas",
+    "₹120",
+  ])
     assert.ok(page.includes(part), part);
   assert.ok(poster.includes(`alt="${url}"`));
   assert.doesNotMatch(page + poster, /<i>|Unlisted/);

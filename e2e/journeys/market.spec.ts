@@ -3,7 +3,10 @@ import { stock } from "../../backend/tests/support/market";
 import { openPaidStore } from "../../backend/tests/support/stores";
 import { choose, expect, fill, press, shown, test } from "../support/fixtures";
 
-test("a buyer finds a product by its Hindi spelling and reaches WhatsApp, and the owner sees the visit", async ({ hub, openApp }) => {
+test("a buyer finds a product by its Hindi spelling and reaches WhatsApp, and the owner sees the visit", async ({
+  hub,
+  openApp,
+}) => {
   const { owner, store } = await openPaidStore(hub);
   await stock(hub, store, ["Methi Khakhra", "Kaju Katli"]);
   const page = await openApp(await hub.join(), "market");

@@ -1,4 +1,5 @@
-const times = (count: number, shape: (place: number) => string) => Array.from({ length: count }, (_, place) => shape(place)).join("");
+const times = (count: number, shape: (place: number) => string) =>
+  Array.from({ length: count }, (_, place) => shape(place)).join("");
 
 const disc = (x: number, y: number, radius: number, fill: string) =>
   `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}" stroke="#0002" stroke-width="2"/>`;
@@ -20,15 +21,20 @@ export const khakhra = (fleck: string, cloth: string) =>
 
 export const katli = () =>
   plate("#7B2D3B") +
-  times(8, (place) => turned(place * 45, `<path d="M200 194l-23-57 23-57 23 57z" fill="#E8D9B8" stroke="#B9B4AC" stroke-width="3"/>`));
+  times(8, (place) =>
+    turned(place * 45, `<path d="M200 194l-23-57 23-57 23 57z" fill="#E8D9B8" stroke="#B9B4AC" stroke-width="3"/>`),
+  );
 
 export const laddus = () =>
-  plate("#2F6F62") + scatter(7, 92, (x) => disc(x, 200, 39, "#F0A92E") + `<ellipse cx="${x}" cy="196" rx="9" ry="4" fill="#6C9A3B"/>`);
+  plate("#2F6F62") +
+  scatter(7, 92, (x) => disc(x, 200, 39, "#F0A92E") + `<ellipse cx="${x}" cy="196" rx="9" ry="4" fill="#6C9A3B"/>`);
 
 export const saree = (cloth: string) =>
   ground("#F3E7DA") +
   `<rect x="70" y="76" width="270" height="260" rx="12" fill="#0002"/><rect x="62" y="66" width="270" height="260" rx="12" fill="${cloth}"/>` +
-  times(54, (place) => disc(84 + (place % 9) * 28, 90 + Math.floor(place / 9) * 28, 5, place % 2 ? "#FFF" : "#FFD23F")) +
+  times(54, (place) =>
+    disc(84 + (place % 9) * 28, 90 + Math.floor(place / 9) * 28, 5, place % 2 ? "#FFF" : "#FFD23F"),
+  ) +
   `<rect x="62" y="258" width="270" height="44" fill="#DDAF3F"/>` +
   times(9, (place) => `<path d="M${77 + place * 30} 266l11 14-11 14-11-14z" fill="${cloth}"/>`);
 

@@ -49,7 +49,12 @@ export function ContactSeller({ store, product }: Props) {
             label={t("market.contact.whatsApp")}
             onPress={() => contactBy(() => openWhatsApp(store.phone, message))}
           />
-          <Button kind="secondary" icon={PhoneIcon} label={t("common.call")} onPress={() => contactBy(() => callPhone(store.phone))} />
+          <Button
+            kind="secondary"
+            icon={PhoneIcon}
+            label={t("common.call")}
+            onPress={() => contactBy(() => callPhone(store.phone))}
+          />
           <Button kind="plain" label={t("common.cancel")} onPress={() => setChoosing(false)} />
         </Dialog>
       )}

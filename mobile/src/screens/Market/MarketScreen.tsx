@@ -58,7 +58,11 @@ export default function MarketScreen() {
   const shared = { header, empty, footer: <OpenStoreInvitation /> };
 
   return (
-    <Screen list title={t("tabs.Market")} action={<CityFilter city={filters.city} onChange={(city = "") => change({ city })} />}>
+    <Screen
+      list
+      title={t("tabs.Market")}
+      action={<CityFilter city={filters.city} onChange={(city = "") => change({ city })} />}
+    >
       <Column style={styles.search}>
         <SearchField label={t(`market.search.${view}`)} onSearch={(q) => change({ q })} />
       </Column>

@@ -14,7 +14,8 @@ export function OpenStoreInvitation() {
   const canPurchase = useCanPurchase();
   const cheapest = usePlans().items?.[0];
 
-  if (store) return <Button kind="secondary" label={t("stores.myStore")} onPress={() => navigation.navigate("MyStore")} />;
+  if (store)
+    return <Button kind="secondary" label={t("stores.myStore")} onPress={() => navigation.navigate("MyStore")} />;
   if (store === undefined || !cheapest || !canPurchase) return null;
   return (
     <Card>

@@ -1,9 +1,8 @@
 import type { MarketProduct } from "@hub/contract/market";
 import { formatRupees } from "@hub/contract/money";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
-import { Row } from "../../components/Layout";
 import { space } from "../../theme/metrics";
 
 interface Props extends Pick<MarketProduct, "priceMinor" | "mrpMinor" | "unit"> {
@@ -15,7 +14,7 @@ export function Price({ priceMinor, mrpMinor, unit, large }: Props) {
   const mrp = mrpMinor !== null && mrpMinor > priceMinor && formatRupees(mrpMinor);
   const quiet = { variant: large ? "body" : "small", color: "quiet" } as const;
   return (
-    <Row wrap gap="none" style={styles.line}>
+    <View style={styles.line}>
       <AppText role="none" variant={large ? "title" : "strong"} color="action">
         {formatRupees(priceMinor)}
       </AppText>
@@ -25,11 +24,11 @@ export function Price({ priceMinor, mrpMinor, unit, large }: Props) {
         </AppText>
       )}
       {!!unit && <AppText {...quiet}>{unit}</AppText>}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: "baseline", columnGap: space.sm },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.sm },
   struck: { textDecorationLine: "line-through" },
 });

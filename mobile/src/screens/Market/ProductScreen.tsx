@@ -29,7 +29,10 @@ function Details({ product }: { product: ProductDetail }) {
           {product.name}
         </AppText>
         <Price large {...product} />
-        <Badge tone={product.inStock ? "good" : "waiting"} label={t(product.inStock ? "market.inStock" : "market.outOfStock")} />
+        <Badge
+          tone={product.inStock ? "good" : "waiting"}
+          label={t(product.inStock ? "market.inStock" : "market.outOfStock")}
+        />
       </Column>
       {product.description !== "" && <AppText selectable>{product.description}</AppText>}
       <Card look="menu">

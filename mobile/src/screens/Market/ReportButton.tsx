@@ -11,6 +11,12 @@ export function ReportButton({ storeId, productId }: { storeId: string; productI
   const target = productId ? "product" : "store";
   if (isMine) return null;
   return (
-    <IconButton writes icon={FlagIcon} color="quiet" label={t(`market.report.${target}`)} onPress={() => report(target, productId ?? storeId)} />
+    <IconButton
+      writes
+      icon={FlagIcon}
+      color="quiet"
+      label={t(`market.report.${target}`)}
+      onPress={() => report(target, productId ?? storeId)}
+    />
   );
 }

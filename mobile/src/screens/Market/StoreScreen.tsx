@@ -48,7 +48,12 @@ export default function StoreScreen() {
   return (
     <QueryScreen title={t("market.store")} query={page}>
       {(store) => (
-        <Screen list title={t("market.store")} action={<ReportButton storeId={id} />} footer={<ContactSeller store={store} />}>
+        <Screen
+          list
+          title={t("market.store")}
+          action={<ReportButton storeId={id} />}
+          footer={<ContactSeller store={store} />}
+        >
           <ProductGrid pages={shelf} header={<About store={store} />} empty={t("market.emptyStore")} />
         </Screen>
       )}
