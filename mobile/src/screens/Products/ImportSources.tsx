@@ -1,0 +1,74 @@
+import { MAX_PASTED_CHARACTERS, MAX_SHEET_BYTES } from "@hub/contract/product-sheets";
+import { useTranslation } from "react-i18next";
+import { useProductExport, useSheetTemplate, type ImportSource } from "../../api/products.api";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { TextField } from "../../components/TextField";
+import { pickDocument } from "../../device/pick-document";
+import { problem } from "@hub/contract/problems";
+import { showToast } from "../../store/toast.store";
+
+interface Props {
+  storeId: string;
+  text: string;
+  onType: (text: string) => void;
+  busy: boolean;
+  onChoose: (source: ImportSource) => void;
+}
+
+export function ImportSources({ storeId, text, onType, busy, onChoose }: Props) {
+  const { t } = useTranslation();
+  const template = useSheetTemplate();
+  const everything = useProductExport();
+  const isTooLong = text.length > MAX_PASTED_CHARACTERS;
+
+  async function chooseFile() {
+    // Phones give CSV files many types, so any file may be picked and the server judges its content.
+    const picked = await pickDocument(["*/*"]);
+    if (!picked) return;
+    const { size = 0, ...file } = picked;
+    if (size > MAX_SHEET_BYTES) showToast(t("errors.TOO_LARGE", { limit: `${MAX_SHEET_BYTES / 1024 / 1024} MB` }));
+    else onChoose({ file });
+  }
+
+  return (
+    <>
+      <Card>
+        <AppText variant="heading">{t("products.import.sheetTitle")}</AppText>
+        <AppText>{t("products.import.sheetIntro")}</AppText>
+        <Button writes label={t("products.import.chooseFile")} busy={busy} onPress={chooseFile} />
+        <Button
+          kind="plain"
+          label={t("products.import.template")}
+          busy={template.busy}
+          onPress={() => template.save({}, "product-template.csv")}
+        />
+        <Button
+          kind="plain"
+          label={t("products.import.export")}
+          busy={everything.busy}
+          onPress={() => everything.save({ params: { id: storeId } }, "products.csv")}
+        />
+      </Card>
+      <Card>
+        <TextField
+          multiline
+          numberOfLines={6}
+          label={t("products.import.paste")}
+          hint={t("products.import.pasteHint")}
+          problem={isTooLong ? problem("tooLong", MAX_PASTED_CHARACTERS) : undefined}
+          value={text}
+          onChange={onType}
+        />
+        <Button
+          writes
+          kind="secondary"
+          label={t("products.import.readList")}
+          disabled={busy || isTooLong || !text.trim()}
+          onPress={() => onChoose({ text })}
+        />
+      </Card>
+    </>
+  );
+}
