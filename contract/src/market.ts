@@ -3,7 +3,7 @@ import { canonicalCity } from "./cities";
 import { endpoint } from "./endpoint";
 import { id, optionalText } from "./fields";
 import { pageOf, pageQuery } from "./paging";
-import { STORE_CATEGORIES } from "./stores";
+import { store, STORE_CATEGORIES } from "./stores";
 
 /** A filter that is left blank filters nothing. */
 const marketQuery = pageQuery.extend({
@@ -25,17 +25,7 @@ const marketProduct = z.object({
 });
 export type MarketProduct = z.output<typeof marketProduct>;
 
-const business = z.object({
-  id,
-  name: z.string(),
-  category: z.enum(STORE_CATEGORIES),
-  city: z.string(),
-  description: z.string(),
-  phone: z.string(),
-  website: z.string().nullable(),
-  logoUrl: z.string().nullable(),
-  status: z.literal("active"),
-});
+const business = store.omit({ planId: true });
 export type Business = z.output<typeof business>;
 
 const visit = z.object({ kind: z.enum(["view", "contact"]), productId: id.optional() });
