@@ -4,9 +4,9 @@ import { useCanPurchase } from "../../api/stores.api";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chips";
 import { Row } from "../../components/Layout";
-import { Screen } from "../../components/Screen";
 import { useAppNavigation } from "../../navigation/hooks";
 import { InsightsCard } from "../Market/InsightsCard";
+import { ProductManager } from "../Products/ProductManager";
 import { WithMyStore } from "./StoreGates";
 import { StoreNotice } from "./StoreNotice";
 import { StoreSummary } from "./StoreSummary";
@@ -30,6 +30,12 @@ function Overview({ store }: { store: OwnStore }) {
         <Button
           grow
           kind="secondary"
+          label={t("stores.importSheet")}
+          onPress={() => navigation.navigate("ImportProducts")}
+        />
+        <Button
+          grow
+          kind="secondary"
           label={t("stores.shareStore")}
           onPress={() => navigation.navigate("ShareStore")}
         />
@@ -42,11 +48,7 @@ export default function MyStoreScreen() {
   const { t } = useTranslation();
   return (
     <WithMyStore title={t("stores.myStore")}>
-      {(store) => (
-        <Screen title={t("stores.myStore")}>
-          <Overview store={store} />
-        </Screen>
-      )}
+      {(store) => <ProductManager store={store} header={<Overview store={store} />} />}
     </WithMyStore>
   );
 }
