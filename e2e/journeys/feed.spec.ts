@@ -1,6 +1,6 @@
-import { ok } from "../../backend/tests/support/api";
+import { photo } from "../../backend/tests/support/api";
 import { allItems, publish, report } from "../../backend/tests/support/feed";
-import { addPhotos, expect, field, fill, press, shown, test } from "../support/fixtures";
+import { addPhotos, expect, field, fill, openTab, pickFiles, press, shown, test } from "../support/fixtures";
 
 const BODY = "What would you like to share?";
 
@@ -27,7 +27,9 @@ test("acceptance check 2: a post with 2 photos fills the empty feed and earns 5,
   for (const screen of [page, other]) await expect(shown(screen, "No posts yet — be the first")).toBeVisible();
 
   await writePost(page, "Paryushan begins on Monday");
-  await addPhotos(page, 2);
+  await addPhotos(page);
+  await pickFiles(page, "Choose photo", { name: "2.jpg", mimeType: "image/jpeg", buffer: await photo(2400, 1600) });
+  await expect(page.getByRole("button", { name: "Remove photo 2" })).toBeVisible();
   await postAndAccept(page);
   await expect(bylines(page)).toHaveCount(1);
   await expect(shown(page, "Paryushan begins on Monday")).toBeVisible();
@@ -102,14 +104,18 @@ test("acceptance check 4: three members' reports move a post from the feed to th
   await answer(desk, "Dismiss");
   await expect(shown(desk, "No reports are waiting")).toBeVisible();
 
-  await page.reload();
+  await openTab(page, "Me");
+  await openTab(page, "Feed");
   await press(page, "Options for the post by Loud Member");
   await press(page, "Block Loud Member");
   await answer(page, "Block");
   await expect(shown(page, "No posts yet — be the first")).toBeVisible();
-  await page.goto("blocked");
+  await openTab(page, "Me");
+  await press(page, "Blocked members");
   await press(page, "Unblock Loud Member");
+  await expect(shown(page, "You have blocked nobody")).toBeVisible();
   await press(page, "Back");
+  await openTab(page, "Feed");
   await expect(shown(page, "Buy my miracle cure")).toBeVisible();
 });
 
@@ -129,7 +135,7 @@ test("a draft outlives a failed upload, a lost reply and restarts, posts once, a
   await postAndAccept(page);
   await expect(shown(page, "Can't reach the server")).toBeVisible();
 
-  await page.reload();
+  await page.goto("new-post");
   await expect(field(page, BODY)).toHaveValue("From the train");
   await page.route(`${hub.url}/posts`, async (route) => {
     if (route.request().method() !== "POST") return route.continue();
@@ -140,12 +146,12 @@ test("a draft outlives a failed upload, a lost reply and restarts, posts once, a
   await expect(shown(page, "Can't reach the server")).toBeVisible();
   await page.unrouteAll({ behavior: "wait" });
 
-  await page.reload();
+  await page.goto("new-post");
   await expect(field(page, BODY)).toHaveValue("From the train");
   await pressExactly(page, "Post");
   await expect(bylines(page)).toHaveCount(1);
   expect(await allItems(asha, "/posts")).toMatchObject([{ body: "From the train", imageUrls: [expect.any(String)] }]);
-  expect((await ok(asha.get("/me"))).points).toBe(55);
+  expect(await asha.points()).toBe(55);
   await press(page, "Write a post");
   await expect(field(page, BODY)).toHaveValue("");
   await press(page, "Back");

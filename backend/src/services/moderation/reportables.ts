@@ -1,13 +1,15 @@
 import type { ReportTarget } from "@hub/contract/moderation";
 import { formatRupees } from "@hub/contract/money";
 import { and, eq, inArray, not } from "drizzle-orm";
-import { ApiError, found } from "../../api-error";
+import { found } from "../../api-error";
 import { matriProfiles } from "../../db/schema/matrimonial.schema";
 import { products } from "../../db/schema/products.schema";
 import { stores } from "../../db/schema/stores.schema";
 import { takeDownProfile } from "../matrimonial/review.service";
 import { visibleProfileOwner } from "../matrimonial/visibility.service";
 import { imageUrl, urlsOf } from "../media/media-urls";
+import { takeDownProduct } from "../products/product-writes.service";
+import { suspendStore } from "../stores/store-admin.service";
 import { storeIsPublic } from "../stores/store-visibility";
 import { reportableComment, reportablePost } from "./feed-reportables";
 import type { Reportable } from "./reportable";
@@ -49,7 +51,7 @@ const reportableStore: Reportable = {
     }));
   },
 
-  takeDown: () => Promise.reject(new ApiError("UNAVAILABLE")),
+  takeDown: (ctx, admin, { id }, reason) => suspendStore(ctx, admin, id, reason),
 };
 
 const reportableProduct: Reportable = {
@@ -77,7 +79,7 @@ const reportableProduct: Reportable = {
     }));
   },
 
-  takeDown: () => Promise.reject(new ApiError("UNAVAILABLE")),
+  takeDown: (ctx, admin, { id }, reason) => takeDownProduct(ctx, admin, id, reason),
 };
 
 export const REPORTABLES: Record<ReportTarget, Reportable> = {
