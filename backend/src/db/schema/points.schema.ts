@@ -1,6 +1,6 @@
 import { POINT_REASONS } from "@hub/contract/points";
 import { sql } from "drizzle-orm";
-import { check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { check, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId, sequence } from "../columns";
 import { members } from "./members.schema";
 
@@ -28,3 +28,21 @@ export const pointEntries = pgTable(
     index().on(table.memberId, table.createdAt),
   ],
 );
+
+/** One run of the proof that every balance equals its ledger. */
+export const ledgerChecks = pgTable("ledger_checks", {
+  seq: sequence().primaryKey(),
+  membersChecked: integer().notNull(),
+  mismatchCount: integer().notNull(),
+  mismatches: jsonb().$type<{ id: string; memberNo: string; balance: number; ledgerSum: number }[]>().notNull(),
+  checkedAt: moment().notNull(),
+});
+
+/** The admins' queue. A row goes when it is answered. */
+export const cardRenewalRequests = pgTable("card_renewal_requests", {
+  memberId: uuid()
+    .primaryKey()
+    .references(() => members.id),
+  seq: sequence().unique(),
+  createdAt: moment().notNull(),
+});

@@ -1,96 +1,62 @@
 import { AWARDS, type AwardReason, type PointReason } from "@hub/contract/points";
-import { and, eq, gte } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
-import { inTransaction, type Context } from "../../context";
-import { members } from "../../db/schema/members.schema";
+import type { Context } from "../../context";
 import { pointEntries } from "../../db/schema/points.schema";
 import { startOfToday } from "../calendar";
-
-interface Standing {
-  points: number;
-  pointsOwed: number;
-}
+import { sendToMembers } from "../events.service";
 
 interface Entry {
   memberId: string;
+  amount: number;
   reason: PointReason;
-  /** An entry with this key is written once. */
-  onceKey: string;
   refId?: string;
-  /** Decided while the member's row is locked. Null writes nothing. */
-  change(standing: Standing, ctx: Context): Change | null | Promise<Change | null>;
+  /** An entry with this key is written once. By default it is the reason with `refId`. */
+  onceKey?: string;
+  /** The most entries of this reason in one day. */
+  perDay?: number | null;
 }
 
-interface Change {
-  delta: number;
-  owedDelta?: number;
+const keyOf = (reason: PointReason, refId?: string) => `${reason}:${refId}`;
+
+/**
+ * The only way to change a balance: see `write_ledger` in the migrations. It locks the member's row until the
+ * caller's transaction ends, so take any other lock first.
+ */
+export async function writeLedger(
+  ctx: Context,
+  { memberId, amount, reason, refId, onceKey = keyOf(reason, refId), perDay = null }: Entry,
+): Promise<{ delta: number; balance: number }> {
+  const { rows } = await ctx.db.execute<{ applied: number; balance: number; missing: number }>(
+    sql`select * from write_ledger(${memberId}, ${amount}, ${reason}, ${onceKey}, ${refId ?? null},
+      ${ctx.clock.now()}, ${perDay}, ${perDay === null ? null : startOfToday(ctx)})`,
+  );
+  const { applied, balance, missing } = found(rows);
+  if (missing > 0) throw new ApiError("INSUFFICIENT_POINTS", { missing });
+  return { delta: applied, balance };
 }
 
-/** The only writer of the ledger and of a member's balance. */
-export function writeLedger(ctx: Context, { change, ...entry }: Entry): Promise<{ delta: number; balance: number }> {
-  return inTransaction(ctx, async (ctx) => {
-    const thisMember = eq(members.id, entry.memberId);
-    const standing = found(
-      await ctx.db
-        .select({ points: members.points, pointsOwed: members.pointsOwed })
-        .from(members)
-        .where(thisMember)
-        .for("no key update"),
-    );
-    const unchanged = { delta: 0, balance: standing.points };
-    const decided = await change(standing, ctx);
-    if (!decided) return unchanged;
-
-    const { delta, owedDelta = 0 } = decided;
-    const balance = standing.points + delta;
-    if (balance < 0) throw new ApiError("INSUFFICIENT_POINTS", { missing: -balance });
-    const written = await ctx.db
-      .insert(pointEntries)
-      .values({ ...entry, delta, owedDelta, balanceAfter: balance, createdAt: ctx.clock.now() })
-      .onConflictDoNothing({ target: pointEntries.onceKey })
-      .returning({ id: pointEntries.id });
-    if (written.length === 0) return unchanged;
-    await ctx.db
-      .update(members)
-      .set({ points: balance, pointsOwed: standing.pointsOwed + owedDelta })
-      .where(thisMember);
-    return { delta, balance };
-  });
-}
+const announceBalance = (ctx: Context, memberId: string) =>
+  sendToMembers(ctx, [memberId], { type: "points.changed", data: {} });
 
 /** Gives the award for one post, comment, payment or signup (`refId`): once, and within the day's cap. */
-export function awardPoints(ctx: Context, memberId: string, reason: AwardReason, refId: string) {
+export async function awardPoints(ctx: Context, memberId: string, reason: AwardReason, refId: string) {
   const { points, perDay } = AWARDS[reason];
-  const givenToday = and(
-    eq(pointEntries.memberId, memberId),
-    eq(pointEntries.reason, reason),
-    gte(pointEntries.createdAt, startOfToday(ctx)),
-  );
-  return writeLedger(ctx, {
-    memberId,
-    reason,
-    refId,
-    onceKey: `${reason}:${refId}`,
-    change: async (_, ctx) =>
-      perDay !== null && (await ctx.db.$count(pointEntries, givenToday)) >= perDay ? null : { delta: points },
-  });
+  const result = await writeLedger(ctx, { memberId, amount: points, reason, refId, perDay });
+  // The one award that someone else's action gives: the treasurer's, or the bank's.
+  if (reason === "renewal") await announceBalance(ctx, memberId);
+  return result;
 }
 
 /** Takes an award back, if it was given. The balance stops at 0, and the rest is owed. */
 export async function takeBackAward(ctx: Context, reason: AwardReason, refId: string): Promise<void> {
+  const awardKey = keyOf(reason, refId);
   const [award] = await ctx.db
-    .select()
+    .select({ memberId: pointEntries.memberId, delta: pointEntries.delta })
     .from(pointEntries)
-    .where(eq(pointEntries.onceKey, `${reason}:${refId}`));
+    .where(eq(pointEntries.onceKey, awardKey));
   if (!award) return;
-  await writeLedger(ctx, {
-    memberId: award.memberId,
-    reason: "taken_back",
-    refId,
-    onceKey: `taken_back:${award.onceKey}`,
-    change({ points }) {
-      const taken = Math.min(points, award.delta);
-      return { delta: -taken, owedDelta: award.delta - taken };
-    },
-  });
+  const { memberId, delta } = award;
+  await writeLedger(ctx, { memberId, amount: -delta, reason: "taken_back", refId, onceKey: `taken_back:${awardKey}` });
+  await announceBalance(ctx, memberId);
 }

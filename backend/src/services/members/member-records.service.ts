@@ -1,0 +1,88 @@
+import { toLatinDigits } from "@hub/contract/digits";
+import type { ManagedMember, MemberRecord, MemberSearch } from "@hub/contract/member-admin";
+import type { PageQuery } from "@hub/contract/paging";
+import { and, desc, eq, gt, isNull, lt, sql } from "drizzle-orm";
+import { found } from "../../api-error";
+import type { Context } from "../../context";
+import { seqAfter, seqBefore, toPage } from "../../db/cursor";
+import { accounts } from "../../db/schema/auth.schema";
+import { members, membershipCards } from "../../db/schema/members.schema";
+import { cardRenewalRequests } from "../../db/schema/points.schema";
+import { requireAdmin, type Actor } from "../actor";
+import { isConfiguredAdmin } from "../auth/identifiers";
+import { imageUrl } from "../media/media-urls";
+import { memberIsPresent } from "./member-visibility";
+import { presentCard } from "./profile.service";
+
+const memberRows = (ctx: Context) =>
+  ctx.db
+    .select({ member: members, card: membershipCards, request: cardRenewalRequests, account: accounts })
+    .from(members)
+    .innerJoin(membershipCards, eq(membershipCards.memberId, members.id))
+    .leftJoin(cardRenewalRequests, eq(cardRenewalRequests.memberId, members.id))
+    .leftJoin(accounts, eq(accounts.id, members.authSubject));
+type Row = Awaited<ReturnType<typeof memberRows>>[number];
+
+const notDeleted = isNull(members.deletedAt);
+
+const presentMember = (ctx: Context, { member, card, request }: Row): ManagedMember => ({
+  id: member.id,
+  name: member.name,
+  city: member.city,
+  photoUrl: imageUrl(member.photoId),
+  role: member.role,
+  points: member.points,
+  suspended: member.suspendedAt !== null,
+  memberNo: card.memberNo,
+  card: presentCard(ctx, card),
+  renewalRequestedAt: request?.createdAt.toISOString() ?? null,
+  createdAt: member.createdAt.toISOString(),
+});
+
+/** `MBR-000123`, `mbr 123` and `123` are one member number. Anything else is words of a name, in any order. */
+function matching(typed: string) {
+  const digits = /^(?:mbr)?[\s-]*0*(\d+)$/i.exec(toLatinDigits(typed))?.[1];
+  if (digits) return eq(membershipCards.memberNo, `MBR-${digits.padStart(6, "0")}`);
+  return and(...typed.split(/\s+/).map((word) => sql`strpos(lower(${members.name}), lower(${word})) > 0`));
+}
+
+export async function searchMembers(ctx: Context, actor: Actor, { q, role, cursor, limit }: MemberSearch) {
+  requireAdmin(actor);
+  const rows = await memberRows(ctx)
+    .where(
+      and(notDeleted, lt(members.seq, seqBefore(cursor)), q ? matching(q) : undefined, role && eq(members.role, role)),
+    )
+    .orderBy(desc(members.seq))
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    (row) => row.member.seq,
+    (row) => presentMember(ctx, row),
+  );
+}
+
+export async function listRenewalRequests(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
+  requireAdmin(actor);
+  const rows = await memberRows(ctx)
+    .where(and(memberIsPresent, gt(cardRenewalRequests.seq, seqAfter(cursor))))
+    .orderBy(cardRenewalRequests.seq)
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    (row) => row.request?.seq,
+    (row) => presentMember(ctx, row),
+  );
+}
+
+/** Refuses anyone but an admin, and a member who is unknown or deleted. */
+export async function readMemberRecord(ctx: Context, actor: Actor, memberId: string): Promise<MemberRecord> {
+  requireAdmin(actor);
+  const row = found(await memberRows(ctx).where(and(eq(members.id, memberId), notDeleted)));
+  return {
+    ...presentMember(ctx, row),
+    pointsOwed: row.member.pointsOwed,
+    adminBySetting: isConfiguredAdmin(ctx, row.account ?? {}),
+  };
+}

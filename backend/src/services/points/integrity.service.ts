@@ -1,0 +1,57 @@
+import type { LedgerCheck } from "@hub/contract/points-reports";
+import { desc, eq, ne, or, sql } from "drizzle-orm";
+import type { Context } from "../../context";
+import { members, membershipCards } from "../../db/schema/members.schema";
+import { ledgerChecks, pointEntries } from "../../db/schema/points.schema";
+import { requireAdmin, type Actor } from "../actor";
+import { audit } from "../audit.service";
+import { notifyAdmins } from "../notifications.service";
+
+const MISMATCHES_KEPT = 100;
+
+/** One statement sees one snapshot, so writes that happen meanwhile raise no false alarm. */
+function findMismatches(ctx: Context) {
+  const ledgerSum = sql<number>`coalesce(sum(${pointEntries.delta}), 0)`;
+  const owedSum = sql<number>`coalesce(sum(${pointEntries.owedDelta}), 0)`;
+  const memberNo = sql<string>`(select ${membershipCards.memberNo} from ${membershipCards}
+    where ${membershipCards.memberId} = ${members.id})`;
+  return ctx.db
+    .select({ id: members.id, memberNo, balance: members.points, ledgerSum })
+    .from(members)
+    .leftJoin(pointEntries, eq(pointEntries.memberId, members.id))
+    .groupBy(members.id)
+    .having(or(ne(members.points, ledgerSum), ne(members.pointsOwed, owedSum)))
+    .orderBy(members.seq);
+}
+
+/** Proves that every balance equals the sum of its entries, and tells the admins of any that does not. */
+export async function checkLedger(ctx: Context): Promise<LedgerCheck> {
+  const mismatches = await findMismatches(ctx);
+  const check = {
+    checkedAt: ctx.clock.now(),
+    membersChecked: await ctx.db.$count(members),
+    mismatchCount: mismatches.length,
+    mismatches: mismatches.slice(0, MISMATCHES_KEPT),
+  };
+  await ctx.db.insert(ledgerChecks).values(check);
+  if (mismatches.length > 0) {
+    ctx.log.warn({ count: mismatches.length }, "balances differ from the ledger");
+    await notifyAdmins(ctx, { type: "ledger.mismatch", data: { count: mismatches.length } });
+  }
+  return { ...check, checkedAt: check.checkedAt.toISOString() };
+}
+
+export async function checkLedgerNow(ctx: Context, actor: Actor): Promise<LedgerCheck> {
+  requireAdmin(actor);
+  const check = await checkLedger(ctx);
+  await audit(ctx, actor, { action: "ledger.checked", data: { mismatchCount: check.mismatchCount } });
+  return check;
+}
+
+export async function readLastCheck(ctx: Context, actor: Actor): Promise<{ last: LedgerCheck | null }> {
+  requireAdmin(actor);
+  const [row] = await ctx.db.select().from(ledgerChecks).orderBy(desc(ledgerChecks.seq)).limit(1);
+  if (!row) return { last: null };
+  const { membersChecked, mismatchCount, mismatches, checkedAt } = row;
+  return { last: { membersChecked, mismatchCount, mismatches, checkedAt: checkedAt.toISOString() } };
+}
