@@ -38,6 +38,42 @@ CREATE TABLE "sessions" (
 	"refreshed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "benefits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "benefits_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"image_id" uuid,
+	"points_cost" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"stock" integer,
+	"per_member_limit" integer,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"code_valid_days" integer DEFAULT 30 NOT NULL,
+	"store_id" uuid,
+	CONSTRAINT "benefits_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "benefits_not_negative" CHECK ("benefits"."points_cost" >= 0 and "benefits"."stock" >= 0),
+	CONSTRAINT "benefits_dates_in_order" CHECK ("benefits"."starts_at" <= "benefits"."ends_at")
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "redemptions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"member_id" uuid NOT NULL,
+	"benefit_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"status" text DEFAULT 'issued' NOT NULL,
+	"points_paid" integer NOT NULL,
+	"valid_until" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	"used_by" uuid,
+	CONSTRAINT "redemptions_code_unique" UNIQUE("code"),
+	CONSTRAINT "redemptions_settled_whole" CHECK (("redemptions"."status" = 'issued') = ("redemptions"."settled_at" is null)
+        and ("redemptions"."status" = 'used') = ("redemptions"."used_by" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "blocks_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -301,6 +337,21 @@ CREATE TABLE "unmatched_money" (
 	CONSTRAINT "unmatched_money_onceKey_unique" UNIQUE("once_key")
 );
 --> statement-breakpoint
+CREATE TABLE "card_renewal_requests" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "card_renewal_requests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "card_renewal_requests_seq_unique" UNIQUE("seq")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_checks" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_checks_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"members_checked" integer NOT NULL,
+	"mismatch_count" integer NOT NULL,
+	"mismatches" jsonb NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "point_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "point_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -480,6 +531,10 @@ CREATE TABLE "vihaar_follows" (
 --> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "benefits" ADD CONSTRAINT "benefits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_benefit_id_benefits_id_fk" FOREIGN KEY ("benefit_id") REFERENCES "public"."benefits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_used_by_members_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_members_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_members_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_quotes" ADD CONSTRAINT "favourite_quotes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -508,6 +563,7 @@ ALTER TABLE "receipts" ADD CONSTRAINT "receipts_payment_id_payments_id_fk" FOREI
 ALTER TABLE "store_terms" ADD CONSTRAINT "store_terms_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_terms" ADD CONSTRAINT "store_terms_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unmatched_money" ADD CONSTRAINT "unmatched_money_resolved_by_members_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_renewal_requests" ADD CONSTRAINT "card_renewal_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -526,6 +582,11 @@ ALTER TABLE "vihaar_follows" ADD CONSTRAINT "vihaar_follows_member_id_members_id
 ALTER TABLE "vihaar_follows" ADD CONSTRAINT "vihaar_follows_entry_id_vihaar_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vihaar_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "benefits_on_offer" ON "benefits" USING btree ("points_cost","seq") WHERE "benefits"."active";--> statement-breakpoint
+CREATE INDEX "benefits_store_id_index" ON "benefits" USING btree ("store_id");--> statement-breakpoint
+CREATE INDEX "redemptions_member_id_seq_index" ON "redemptions" USING btree ("member_id","seq");--> statement-breakpoint
+CREATE INDEX "redemptions_unused" ON "redemptions" USING btree ("valid_until") WHERE "redemptions"."status" = 'issued';--> statement-breakpoint
+CREATE INDEX "redemptions_honoured" ON "redemptions" USING btree ("used_by","settled_at","seq") WHERE "redemptions"."used_by" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "content_items_sort_seq_index" ON "content_items" USING btree ("sort","seq");--> statement-breakpoint
 CREATE INDEX "favourite_quotes_quote_id_index" ON "favourite_quotes" USING btree ("quote_id");--> statement-breakpoint
