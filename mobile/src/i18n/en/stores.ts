@@ -6,7 +6,6 @@ export const stores = {
   noStore: "You have no store yet. Open one to show your products to the whole community.",
   editDetails: "Edit store",
   changePlan: "Change plan",
-  importSheet: "Import sheet",
   shareStore: "Share store",
   planUntil: "{{plan}} · until {{date}}",
   planEnded: "{{plan}} · ended {{date}}",

@@ -9,7 +9,6 @@ export const stores: Translated<typeof english.stores> = {
   noStore: "હજી તમારી કોઈ દુકાન નથી. દુકાન ખોલો અને તમારી વસ્તુઓ આખા સમાજને બતાવો.",
   editDetails: "દુકાનની વિગત",
   changePlan: "પ્લાન બદલો",
-  importSheet: "શીટમાંથી ઉમેરો",
   shareStore: "દુકાન શેર કરો",
   planUntil: "{{plan}} · {{date}} સુધી",
   planEnded: "{{plan}} · {{date}}ના રોજ પૂરો થયો",

@@ -9,7 +9,6 @@ export const stores: Translated<typeof english.stores> = {
   noStore: "अभी आपकी कोई दुकान नहीं है। दुकान खोलें और अपना सामान पूरे समाज को दिखाएँ।",
   editDetails: "दुकान का विवरण",
   changePlan: "प्लान बदलें",
-  importSheet: "शीट से जोड़ें",
   shareStore: "दुकान शेयर करें",
   planUntil: "{{plan}} · {{date}} तक",
   planEnded: "{{plan}} · {{date}} को समाप्त",

@@ -30,7 +30,7 @@ function Overview({ store }: { store: OwnStore }) {
         <Button
           grow
           kind="secondary"
-          label={t("stores.importSheet")}
+          label={t("products.import.open")}
           onPress={() => navigation.navigate("ImportProducts")}
         />
         <Button
