@@ -42,7 +42,8 @@ test("a community's data and sessions survive backup and restore into an empty p
   const photoUrl = await member.upload("avatar");
   const proofUrl = await member.upload("proof", Buffer.from("%PDF-1.7 proof"));
   await ok(member.patch("/me", { photoUrl }));
-  const readAll = (caller) => Promise.all(["/me", photoUrl, proofUrl].map((path) => ok(caller.get(path))));
+  const readAll = (caller) =>
+    Promise.all(["/me", "/me/points", photoUrl, proofUrl].map((path) => ok(caller.get(path))));
   const before = await readAll(member);
 
   await context.test("a second process on the same DATA_DIR is refused", { skip: !!POSTGRES_URL }, async () => {

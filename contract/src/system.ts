@@ -20,6 +20,19 @@ export const community = z.object({
 });
 export type Community = z.output<typeof community>;
 
+export const SETUP_STEPS = ["plans", "benefits", "contact", "receipts"] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
+export const operationsEndpoints = {
+  setup: endpoint({
+    method: "get",
+    path: "/admin/setup",
+    access: "admin",
+    summary: "What a new community has still to set up",
+    reply: z.object({ remaining: z.array(z.enum(SETUP_STEPS)) }),
+  }),
+};
+
 export const systemEndpoints = {
   health: endpoint({
     method: "get",

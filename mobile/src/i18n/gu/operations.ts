@@ -2,7 +2,15 @@ import type * as contract from "@hub/contract/errors/operations.errors";
 import type * as english from "../en/operations";
 import type { Translated } from "../languages";
 
-export const operations: Translated<typeof english.operations> = {};
+export const operations: Translated<typeof english.operations> = {
+  setup: {
+    title: "હજી આટલું કરવાનું બાકી છે",
+    plans: "દુકાનનો પ્લાન ઉમેરો, જેથી સભ્યો દુકાન ખોલી શકે",
+    benefits: "લાભ ઉમેરો, જેથી સભ્યો પોતાના પૉઇન્ટ વાપરી શકે",
+    contact: "સભ્યો કાર્યાલયનો સંપર્ક કેવી રીતે કરે તે લખો",
+    receipts: "રસીદો પર હજી સરનામું છપાતું નથી. સર્વર ચલાવનારને {{setting}} સેટ કરવા કહો.",
+  },
+};
 
 export const operationsErrors: Record<keyof typeof contract.operationsErrors, string> = {
   SMS_NOT_OFFERED: "આ સમાજ SMSથી કોડ મોકલતો નથી. તમારું ઈ-મેલ સરનામું વાપરો.",

@@ -2,7 +2,15 @@ import type * as contract from "@hub/contract/errors/operations.errors";
 import type * as english from "../en/operations";
 import type { Translated } from "../languages";
 
-export const operations: Translated<typeof english.operations> = {};
+export const operations: Translated<typeof english.operations> = {
+  setup: {
+    title: "अभी यह करना बाकी है",
+    plans: "दुकान का प्लान जोड़ें, ताकि सदस्य दुकान खोल सकें",
+    benefits: "लाभ जोड़ें, ताकि सदस्य अपने पॉइंट इस्तेमाल कर सकें",
+    contact: "लिखें कि सदस्य कार्यालय से कैसे संपर्क करें",
+    receipts: "रसीदों पर अभी पता नहीं छपता। सर्वर चलाने वाले से {{setting}} सेट करने को कहें।",
+  },
+};
 
 export const operationsErrors: Record<keyof typeof contract.operationsErrors, string> = {
   SMS_NOT_OFFERED: "यह समाज SMS से कोड नहीं भेजता। अपना ई-मेल पता इस्तेमाल करें।",
