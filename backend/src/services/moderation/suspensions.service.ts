@@ -5,6 +5,7 @@ import { members } from "../../db/schema/members.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
 import { endSessions } from "../auth/sessions.service";
+import { ensureAnotherAdmin } from "../members/roles.service";
 
 /** Suspends or restores a member. Their content is hidden at each read, so nothing else has to change. */
 export function setSuspended(
@@ -14,7 +15,9 @@ export function setSuspended(
   { suspended, reason }: { suspended: boolean; reason?: string },
 ) {
   requireAdmin(admin);
+  if (suspended && memberId.toLowerCase() === admin.id) throw new ApiError("CANNOT_SUSPEND_SELF");
   return inTransaction(ctx, async (ctx) => {
+    if (suspended) await ensureAnotherAdmin(ctx, memberId);
     const { id, accountId, suspendedAt } = found(
       await ctx.db
         .select({ id: members.id, accountId: members.authSubject, suspendedAt: members.suspendedAt })
@@ -22,7 +25,6 @@ export function setSuspended(
         .where(and(eq(members.id, memberId), isNull(members.deletedAt)))
         .for("no key update"),
     );
-    if (suspended && id === admin.id) throw new ApiError("CANNOT_SUSPEND_SELF");
     if (suspended === (suspendedAt !== null)) return { id, suspended };
 
     await ctx.db
