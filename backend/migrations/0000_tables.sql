@@ -5,6 +5,10 @@ CREATE TABLE "community_pages" (
 	CONSTRAINT "community_pages_page_language_pk" PRIMARY KEY("page","language")
 );
 --> statement-breakpoint
+CREATE TABLE "pending_purges" (
+	"member_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text,
@@ -529,6 +533,7 @@ CREATE TABLE "vihaar_follows" (
 	CONSTRAINT "vihaar_follows_member_id_entry_id_pk" PRIMARY KEY("member_id","entry_id")
 );
 --> statement-breakpoint
+ALTER TABLE "pending_purges" ADD CONSTRAINT "pending_purges_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "benefits" ADD CONSTRAINT "benefits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,6 +1,8 @@
 import { accountEndpoints } from "@hub/contract/account";
 import { RESEND_AFTER_SECONDS } from "@hub/contract/auth";
 import { communityPageEndpoints } from "@hub/contract/community-pages";
+import { deleteAccount, lossesOfDeletion } from "../services/account/deletion.service";
+import { exportAccount } from "../services/account/export.service";
 import {
   moveAccount,
   proveIdentifier,
@@ -10,7 +12,14 @@ import {
 import { readPage, replacePage, restorePage } from "../services/community-pages/pages.service";
 import { route } from "./route";
 
+const EXPORTS = { name: "exports", points: 10, seconds: 3600 };
+
 export const accountRoutes = [
+  route(accountEndpoints.export, (ctx, { actor }) => exportAccount(ctx, actor), {
+    before: (ctx, { actor }) => ctx.limits.consume(EXPORTS, actor.id),
+  }),
+  route(accountEndpoints.losses, (ctx, { actor }) => lossesOfDeletion(ctx, actor)),
+  route(accountEndpoints.delete, (ctx, { actor, query }) => deleteAccount(ctx, actor, query.removePosts)),
   route(accountEndpoints.requestCode, () => ({ resendAfterSeconds: RESEND_AFTER_SECONDS }), {
     before: (ctx, { actor, body, address }) => sendIdentifierCode(ctx, actor, body, address),
   }),

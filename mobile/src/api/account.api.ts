@@ -3,10 +3,13 @@ import type { IdentifierInput } from "@hub/contract/auth";
 import { communityPageEndpoints, type PageAddress } from "@hub/contract/community-pages";
 import { useQuery } from "@tanstack/react-query";
 import { call } from "./client";
-import { useRead, useWrite } from "./hooks";
+import { useDownload, useRead, useWrite } from "./hooks";
 
 export const requestIdentifierCode = (to: IdentifierInput) => call(accountEndpoints.requestCode, { body: to });
 export const useSetIdentifier = () => useWrite(accountEndpoints.setIdentifier, { refreshes: ["/me"] });
+export const useDataDownload = () => useDownload(accountEndpoints.export);
+export const useDeletionLosses = () => useRead(accountEndpoints.losses, {});
+export const useDeleteAccount = () => useWrite(accountEndpoints.delete);
 export const useMoveAccount = () => useWrite(accountEndpoints.move, { refreshes: ["/admin"] });
 
 const pageWrite = { refreshes: [communityPageEndpoints.read.path] };

@@ -25,6 +25,38 @@ export const account = {
     done: "The account is moved.",
     notice: "An admin moved your account to a new number or e-mail.",
   },
+
+  download: {
+    title: "Download my data",
+    contents:
+      "One file holds all that the community's server keeps about you: your profile, points, codes, posts, store, payments, listing and matrimonial profile, with links to your photos.",
+    caution:
+      "The file holds private details, so keep it safe. Its links to matrimonial photos and proofs work for 10 minutes.",
+  },
+  deletion: {
+    title: "Delete account",
+    goes: {
+      title: "What goes",
+      now: "You are signed out everywhere. Your card and Punya Points end, and your store, listing and matrimonial profile disappear at once.",
+      later: "Your name, phone, e-mail, products, documents and photos are erased within 30 days.",
+    },
+    stays: {
+      title: "What stays",
+      posts: "Your posts and comments, without their photos, as “Deleted member”, unless you remove them below.",
+      payments: "Payments and their receipts, for the community's accounts.",
+      fingerprint:
+        "A scrambled fingerprint of your phone and e-mail. You can join again, but without a second welcome award of points.",
+    },
+    paidUntil: "Your store is paid for until {{date}}. That time is lost, and it is not refunded.",
+    unusedCodes_one: "You have {{count}} unused benefit code. It will be cancelled.",
+    unusedCodes_other: "You have {{count}} unused benefit codes. They will be cancelled.",
+    removePosts: "Remove my posts and comments too",
+    start: "Delete my account",
+    question: "Delete your account for good?",
+    effect: "Nobody can undo this, not even an admin.",
+    confirm: "Delete for good",
+    done: "Your account is deleted.",
+  },
   audit: {
     account_moved: "Moved an account to a new number or e-mail",
     page_replaced: "Rewrote the guidelines, privacy or contact page",

@@ -10,6 +10,8 @@ export type AccountParams = {
   AdminPages: undefined;
   EditCommunityPage: PageAddress;
   SignInDetails: undefined;
+  DownloadData: undefined;
+  DeleteAccount: undefined;
 };
 
 export const accountArea: Area<AccountParams> = {
@@ -45,6 +47,16 @@ export const accountArea: Area<AccountParams> = {
       path: "sign-in-details",
       screen: lazy(() => import("../../screens/Account/SignInDetailsScreen")),
       menu: { place: "settings", label: "account.identifiers.title", order: 5 },
+    },
+    DownloadData: {
+      path: "my-data",
+      screen: lazy(() => import("../../screens/Account/DownloadDataScreen")),
+      menu: { place: "settings", label: "account.download.title", order: 80 },
+    },
+    DeleteAccount: {
+      path: "delete-account",
+      screen: lazy(() => import("../../screens/Account/DeleteAccountScreen")),
+      menu: { place: "settings", label: "account.deletion.title", order: 90 },
     },
   },
   events: {

@@ -31,7 +31,7 @@ export function ProfileCard({
   return (
     <Card onPress={onPress}>
       <Row>
-        <Picture url={profile.thumbUrl} name={profile.occupation} size={80} />
+        {profile.thumbUrl && <Picture url={profile.thumbUrl} name={headlineOf(profile)} size={80} />}
         <Column grow gap="xs">
           <AppText variant="strong">{headlineOf(profile)}</AppText>
           <AppText color="quiet" numberOfLines={2}>
