@@ -1,0 +1,134 @@
+import { typedNumber, wholeNumber } from "@hub/contract/fields";
+import {
+  adjustmentInput,
+  cardInput,
+  cardsExtension,
+  type CardsExtension,
+  type ManagedMember,
+} from "@hub/contract/member-admin";
+import { MAX_POINTS } from "@hub/contract/points";
+import dayjs from "dayjs";
+import { useState, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { countExpiringCards, useAdjustPoints, useExtendCards, useSetCardValidity } from "../../api/points-admin.api";
+import { Button } from "../../components/Button";
+import { Dialog } from "../../components/Dialog";
+import { ErrorNotice, Notice } from "../../components/Notice";
+import { communityDate, formatDate } from "../../format/dates";
+import { FormChoice, FormDate, FormText } from "../../forms/FormFields";
+import { useSchemaForm } from "../../forms/use-form";
+import { showToast } from "../../store/toast.store";
+
+interface FormDialogProps extends PropsWithChildren {
+  title: string;
+  form: { failure: unknown; busy: boolean };
+  saveLabel?: string;
+  onSave: () => void;
+  onClose: () => void;
+}
+
+function FormDialog({ title, form, saveLabel, onSave, onClose, children }: FormDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} onClose={onClose}>
+      {children}
+      <ErrorNotice error={form.failure} />
+      <Button writes label={saveLabel ?? t("common.save")} busy={form.busy} onPress={onSave} />
+      <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+interface Props {
+  member: ManagedMember;
+  onClose: () => void;
+}
+
+const DIRECTIONS = ["give", "take"] as const;
+const adjustmentForm = adjustmentInput.extend({
+  direction: z.string(),
+  delta: typedNumber(wholeNumber(1, MAX_POINTS)),
+});
+
+export function AdjustPointsDialog({ member, onClose }: Props) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(adjustmentForm, { direction: "give", delta: "", note: "" });
+  const adjust = useAdjustPoints();
+  const save = form.submit(async ({ direction, delta, note }) => {
+    await adjust.run({ params: { id: member.id }, body: { delta: direction === "give" ? delta : -delta, note } });
+    onClose();
+  });
+  return (
+    <FormDialog title={t("points.members.adjust")} form={form} onSave={save} onClose={onClose}>
+      <FormChoice
+        control={form.control}
+        name="direction"
+        label={member.name}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`points.members.${value}`) }))}
+      />
+      <FormText control={form.control} name="delta" label={t("points.members.points")} inputMode="numeric" />
+      <FormText
+        control={form.control}
+        name="note"
+        label={t("points.members.note")}
+        hint={t("points.members.noteHint")}
+      />
+    </FormDialog>
+  );
+}
+
+/** A year on from the card's last day, or from today if that has passed. */
+function aYearOn(validUntil: string): string {
+  const today = communityDate();
+  return dayjs(validUntil > today ? validUntil : today)
+    .add(1, "year")
+    .format("YYYY-MM-DD");
+}
+
+export function ExtendCardDialog({ member, onClose }: Props) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(cardInput, { validUntil: aYearOn(member.card.validUntil) });
+  const setValidity = useSetCardValidity();
+  const save = form.submit(async (body) => {
+    await setValidity.run({ params: { id: member.id }, body });
+    onClose();
+  });
+  return (
+    <FormDialog title={t("points.cards.extend")} form={form} onSave={save} onClose={onClose}>
+      <FormDate control={form.control} name="validUntil" label={t("points.cards.validUntil")} />
+    </FormDialog>
+  );
+}
+
+/** The first save counts the cards, and the second, on the same dates, extends them. */
+export function ExtendCardsDialog({ onClose }: Pick<Props, "onClose">) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(cardsExtension, { expiringBefore: "", validUntil: "" });
+  const extend = useExtendCards();
+  const [preview, setPreview] = useState<CardsExtension & { count: number }>();
+  const save = form.submit(async (body) => {
+    if (preview?.expiringBefore !== body.expiringBefore || preview.validUntil !== body.validUntil)
+      return setPreview({ ...body, ...(await countExpiringCards(body.expiringBefore)) });
+    showToast(t("points.cards.extended", { cards: (await extend.run({ body })).extended }));
+    onClose();
+  });
+  return (
+    <FormDialog
+      title={t("points.cards.extendMany")}
+      form={form}
+      saveLabel={preview ? undefined : t("common.continue")}
+      onSave={save}
+      onClose={onClose}
+    >
+      <FormDate control={form.control} name="expiringBefore" label={t("points.cards.expiringBefore")} />
+      <FormDate control={form.control} name="validUntil" label={t("points.cards.validUntil")} />
+      {preview && (
+        <Notice
+          tone="waiting"
+          text={t("points.cards.manyEffect", { cards: preview.count, date: formatDate(preview.validUntil) })}
+        />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,102 @@
+import type { MemberRecord } from "@hub/contract/member-admin";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDeclineRenewal, useMemberLedger, useMemberRecord, useSetRole } from "../../api/points-admin.api";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
+import { PagedList } from "../../components/PagedList";
+import { QueryScreen } from "../../components/QueryScreen";
+import { Screen } from "../../components/Screen";
+import { useParams } from "../../navigation/hooks";
+import { askReason, confirm } from "../../store/dialog.store";
+import { MoveAccountButton } from "../Account/MoveAccountButton";
+import { SuspendMemberButton } from "../Moderation/SuspendMemberButton";
+import { EntryCard } from "./EntryCard";
+import { MemberCard } from "./MemberCard";
+import { AdjustPointsDialog, ExtendCardDialog } from "./MemberDialogs";
+
+function RoleButton({ member: { id, name, role, adminBySetting } }: { member: MemberRecord }) {
+  const { t } = useTranslation();
+  const setRole = useSetRole();
+  const isAdmin = role === "admin";
+  const label = t(isAdmin ? "points.members.revoke" : "points.members.grant");
+  const effect = !isAdmin ? "grantEffect" : adminBySetting ? "revokeUntilSignIn" : "revokeEffect";
+
+  async function change() {
+    if (
+      await confirm({
+        title: label,
+        message: t(`points.members.${effect}`, { name }),
+        confirmLabel: label,
+        destructive: isAdmin,
+      })
+    )
+      setRole.fire({ params: { id }, body: { role: isAdmin ? "member" : "admin" } });
+  }
+
+  return <Button writes kind="secondary" label={label} busy={setRole.busy} onPress={change} />;
+}
+
+function DeclineButton({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const decline = useDeclineRenewal();
+  const label = t("points.cards.decline");
+
+  async function ask() {
+    const reason = await askReason({
+      title: label,
+      fieldLabel: t("points.cards.declineReason"),
+      confirmLabel: label,
+      destructive: true,
+    });
+    if (reason) decline.fire({ params: { id }, body: { reason } });
+  }
+
+  return <Button writes kind="danger" label={label} busy={decline.busy} onPress={ask} />;
+}
+
+function MemberPage({ member }: { member: MemberRecord }) {
+  const { t } = useTranslation();
+  const ledger = useMemberLedger(member.id);
+  const [dialog, setDialog] = useState<"points" | "card">();
+  const close = () => setDialog(undefined);
+  const header = (
+    <>
+      <MemberCard member={member} />
+      {member.pointsOwed > 0 && <Notice tone="waiting" text={t("points.owed", { points: member.pointsOwed })} />}
+      <Row wrap gap="sm">
+        <Button writes grow label={t("points.members.adjust")} onPress={() => setDialog("points")} />
+        <Button writes grow label={t("points.cards.extend")} onPress={() => setDialog("card")} />
+      </Row>
+      {member.renewalRequestedAt && <DeclineButton id={member.id} />}
+      <RoleButton member={member} />
+      <MoveAccountButton memberId={member.id} />
+      <SuspendMemberButton memberId={member.id} suspended={member.suspended} />
+      <AppText variant="heading">{t("points.sections.history")}</AppText>
+    </>
+  );
+  return (
+    <Screen list title={t("points.members.one")}>
+      <PagedList
+        pages={ledger}
+        header={header}
+        empty={t("points.history.empty")}
+        renderItem={(entry) => <EntryCard entry={entry} />}
+      />
+      {dialog === "points" && <AdjustPointsDialog member={member} onClose={close} />}
+      {dialog === "card" && <ExtendCardDialog member={member} onClose={close} />}
+    </Screen>
+  );
+}
+
+export default function MemberScreen() {
+  const { t } = useTranslation();
+  const member = useMemberRecord(useParams<"AdminMember">().id);
+  return (
+    <QueryScreen title={t("points.members.one")} query={member}>
+      {(record) => <MemberPage member={record} />}
+    </QueryScreen>
+  );
+}
