@@ -11,13 +11,18 @@ import { requireAdmin, type Actor } from "./actor";
 
 const { targetId } = auditEntries;
 
+/** Whose a matrimonial profile is stays private, from admins too. */
+const aboutMatrimonialProfile = sql`(${auditEntries.action} like 'matrimonial.%'
+  or ${auditEntries.data} @> '{"targetType": "matri_profile"}')`;
+
 /** Entries hold ids only, so names are looked up at each read and go when an account does. */
 const subject = sql<string | null>`coalesce(
   (select ${stores.name} from ${stores} where ${stores.id} = ${targetId}),
   (select ${storePlans.name} from ${storePlans} where ${storePlans.id} = ${targetId}),
   (select ${benefits.title} from ${benefits} where ${benefits.id} = ${targetId}),
   (select ${members.name} from ${members}
-    where ${members.id} in (${targetId}, ${auditNotes.aboutMemberId}) and ${members.deletedAt} is null limit 1))`;
+    where ${members.id} in (${targetId}, ${auditNotes.aboutMemberId}) and ${members.deletedAt} is null
+      and not ${aboutMatrimonialProfile} limit 1))`;
 
 export async function listAuditLog(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
   requireAdmin(actor);

@@ -6,7 +6,7 @@ import { MenuRow } from "../../components/MenuRow";
 import { useQueryFallback } from "../../components/QueryState";
 import { useAppNavigation } from "../../navigation/hooks";
 
-const SCREEN_FOR = { plans: "AdminPlans", benefits: null, contact: "AdminPages", receipts: null } as const;
+const SCREEN_FOR = { plans: "AdminPlans", benefits: "AdminBenefits", contact: "AdminPages", receipts: null } as const;
 
 /** Shown only while something is left to do: the menu below works without it. */
 export function SetupList() {

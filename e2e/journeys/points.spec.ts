@@ -1,0 +1,96 @@
+import { ok } from "../../backend/tests/support/api";
+import { addBenefit, setBalance } from "../../backend/tests/support/points";
+import { openPaidStore } from "../../backend/tests/support/stores";
+import { choose, expect, fill, press, shown, test } from "../support/fixtures";
+
+const CODE = /^\w{4}-\w{4}$/;
+
+async function redeemBook(page) {
+  await press(page, "Redeem Samayik book");
+  await press(page, "Get my code");
+  return shown(page, CODE).innerText();
+}
+
+test("acceptance check 10: 40 points cannot buy a benefit of 60, and 60 give a code that opens offline", async ({
+  hub,
+  openApp,
+}) => {
+  const admin = await hub.admin();
+  const member = await setBalance(admin, await hub.join(), 40);
+  await addBenefit(admin);
+  const page = await openApp(member, "points");
+  await expect(shown(page, "20 more to go")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Redeem" })).toHaveCount(0);
+  await expect(page.getByTestId("balance")).toHaveText("40");
+
+  await setBalance(admin, member, 60);
+  const code = await redeemBook(page);
+  await press(page, "Back");
+  await expect(page.getByTestId("balance")).toHaveText("0");
+
+  await page.context().setOffline(true);
+  await choose(page, "My codes");
+  await press(page, code);
+  await expect(page.getByRole("img", { name: `QR code of ${code}` })).toBeVisible();
+});
+
+test("a member earns and redeems, the partner store marks the code used, and the member sees it", async ({
+  hub,
+  openApp,
+}) => {
+  const { owner, store } = await openPaidStore(hub);
+  await addBenefit(await hub.admin(), { pointsCost: 51, storeId: store.id });
+  const member = await hub.join({ name: "Asha Shah" });
+  hub.advance({ days: 1 });
+  const page = await openApp(member, "points");
+  await expect(shown(page, "+1 Punya Points")).toBeVisible();
+  const code = await redeemBook(page);
+
+  const counter = await openApp(owner, "me");
+  await press(counter, "Benefits counter");
+  async function check() {
+    await fill(counter, { "Member's code": code.replace("-", "").toLowerCase() });
+    await press(counter, "Check code");
+  }
+  await check();
+  await expect(shown(counter, "Asha Shah")).toBeVisible();
+  await press(counter, "Mark as used");
+  await expect(shown(page, /^Used$/)).toBeVisible();
+  await press(counter, "Next code");
+  await check();
+  await expect(shown(counter, /^This code was already used on /)).toBeVisible();
+});
+
+test("an admin renews a requested card, adjusts points, edits a benefit and reads the audit log", async ({
+  hub,
+  openApp,
+}) => {
+  const [admin, member] = [await hub.admin(), await hub.join({ name: "Asha Shah" })];
+  await ok(admin.post(`/admin/members/${member.id}/card`, { validUntil: "2020-01-01" }));
+  const page = await openApp(member, "me");
+  await press(page, "Request renewal");
+  await expect(shown(page, /^Renewal requested/)).toBeVisible();
+
+  const desk = await openApp(admin, "admin/cards");
+  await press(desk, "Asha Shah");
+  await press(desk, "Extend card");
+  await press(desk, "Save");
+  await expect(shown(page, /^Valid until/)).toBeVisible();
+  await press(desk, "Adjust points");
+  await fill(desk, { Points: "25", Note: "Seva at the camp" });
+  await press(desk, "Save");
+  await expect(shown(desk, "Balance 75")).toBeVisible();
+
+  await desk.goto("admin/benefits");
+  await press(desk, "Add benefit");
+  await fill(desk, { Title: "Eye camp", "Cost in points": "30", "Stock left": "5" });
+  await press(desk, "Save");
+  await press(desk, "Eye camp");
+  await fill(desk, { "Cost in points": "35" });
+  await press(desk, "Save");
+  await expect(shown(desk, "35 points · 5 left")).toBeVisible();
+
+  await desk.goto("admin/audit");
+  await expect(shown(desk, "Adjusted points")).toBeVisible();
+  await expect(shown(desk, "Seva at the camp")).toBeVisible();
+});
