@@ -1,7 +1,7 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { persistOptions, queryClient } from "./src/api/query-client";
+import { distrustSavedData, persistOptions, queryClient } from "./src/api/query-client";
 import { DialogHost } from "./src/components/Dialog";
 import { ToastHost } from "./src/components/Toast";
 import { CrashBoundary } from "./src/crash/CrashBoundary";
@@ -12,7 +12,7 @@ export default function App() {
   return (
     <AppFrame>
       <SafeAreaProvider>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions} onSuccess={distrustSavedData}>
           <StatusBar style="dark" />
           <CrashBoundary>
             <AppNavigator />

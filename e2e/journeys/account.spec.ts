@@ -14,6 +14,9 @@ test("acceptance check 1: a new account gets a card valid for a year and 50 poin
 
 test("a link opens its screen, and leaving an edited form asks first", async ({ hub, openApp }) => {
   const page = await openApp(await hub.join(), "profile");
+  await expect(shown(page, "Edit profile")).toBeVisible();
+  await page.reload();
+  await expect(page).toHaveURL(/\/app\/profile$/);
   await fill(page, { "Full name": "Ravi Mehta" });
   await press(page, "Back");
   await press(page, "Keep editing");

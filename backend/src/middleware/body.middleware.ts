@@ -19,13 +19,34 @@ interface ReadBody {
 
 type BodyReader = (request: Request, response: Response) => Promise<ReadBody>;
 
+const MAX_JSON_BYTES = 100 * 1024;
+/** Room for a form's fields and boundaries. */
+const FORM_OVERHEAD_BYTES = 1024 * 1024;
+
+/** Both parsers wait for the end of a body that they refuse. This fails as soon as too much has come. */
+const overflowOf = (request: Request, maxBytes: number, refusal: () => ApiError) =>
+  new Promise<never>((_, reject) => {
+    let received = 0;
+    request.on("data", function count(chunk: Buffer) {
+      received += chunk.length;
+      if (received <= maxBytes) return;
+      request.off("data", count);
+      reject(refusal());
+    });
+  });
+
 const rawBodies = new WeakMap<object, Buffer>();
 const parseJson = promisify(
-  express.json({ limit: "100kb", type: () => true, verify: (request, _, bytes) => rawBodies.set(request, bytes) }),
+  express.json({
+    limit: MAX_JSON_BYTES,
+    type: () => true,
+    verify: (request, _, bytes) => rawBodies.set(request, bytes),
+  }),
 );
 
 const readJson: BodyReader = async (request, response) => {
-  await parseJson(request, response);
+  const tooLarge = () => new ApiError("TOO_LARGE", { limit: "100 kB" });
+  await Promise.race([parseJson(request, response), overflowOf(request, MAX_JSON_BYTES, tooLarge)]);
   return { body: request.body ?? {}, rawBody: rawBodies.get(request) };
 };
 
@@ -35,11 +56,12 @@ function multipartReader(fileSize: number): BodyReader {
   const parse = promisify(multer({ limits, defParamCharset: "utf8" }).single("file"));
   const tooLarge = () => new ApiError("TOO_LARGE", { limit: `${fileSize / 1024 / 1024} MB` });
   return async (request, response) => {
-    await parse(request, response).catch((error: unknown) => {
+    const parsed = parse(request, response).catch((error: unknown) => {
       throw error instanceof MulterError && error.code === "LIMIT_FILE_SIZE"
         ? tooLarge()
         : invalidFields({ file: problem("invalid") });
     });
+    await Promise.race([parsed, overflowOf(request, fileSize + FORM_OVERHEAD_BYTES, tooLarge)]);
     if (!request.file) throw invalidFields({ file: problem("required") });
     if (request.file.size > fileSize) throw tooLarge();
     return { body: { ...request.body }, file: { name: request.file.originalname, bytes: request.file.buffer } };

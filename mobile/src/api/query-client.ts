@@ -50,3 +50,6 @@ export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
       meta?.saved === true && state.data !== undefined && !isRefusal(state.error),
   },
 };
+
+/** What was restored from the device shows at once, and is fetched again however recent it is. */
+export const distrustSavedData = () => void queryClient.invalidateQueries({ refetchType: "none" });

@@ -1,15 +1,13 @@
 import type { LinkingOptions } from "@react-navigation/native";
-import { getPathFromState, getStateFromPath } from "@react-navigation/native";
 import { Platform } from "react-native";
 import { SERVER_URL } from "../device/server-url";
 import { SCREENS } from "./areas";
 import type { AppParams } from "./types";
 
-const BASE_PATH = Platform.OS === "web" ? "/app" : "";
-
 export const linking: LinkingOptions<AppParams> = {
   prefixes: ["communityhub://", `${SERVER_URL}/app`],
   config: {
+    path: Platform.OS === "web" ? "app" : undefined,
     initialRouteName: "Home",
     screens: {
       SignIn: "sign-in",
@@ -18,6 +16,4 @@ export const linking: LinkingOptions<AppParams> = {
       ...Object.fromEntries(SCREENS.map(([name, { path }]) => [name, path])),
     },
   },
-  getStateFromPath: (path, options) => getStateFromPath(path.replace(/^\/app\b/, ""), options),
-  getPathFromState: (state, options) => BASE_PATH + getPathFromState(state, options),
 };
