@@ -13,7 +13,7 @@ export default defineConfig(
       eqeqeq: "error",
       "prefer-const": "error",
     },
-    files: ["**/*.{js,ts,tsx}"],
+    files: ["**/*.{js,mjs,ts,mts,tsx}"],
     plugins: { "@typescript-eslint": typescript.plugin },
     languageOptions: { parser: typescript.parser },
   },

@@ -12,8 +12,8 @@ const projectFor = (platform) => ({
 
 module.exports = {
   projects: ["ios", "android"].map(projectFor),
-  globalSetup: "<rootDir>/tests/support/start-server.js",
-  globalTeardown: "<rootDir>/tests/support/stop-server.js",
+  globalSetup: "<rootDir>/tests/support/start-server.mjs",
+  globalTeardown: "<rootDir>/tests/support/stop-server.mjs",
   testTimeout: 120_000,
   // The app's own timers, such as the query cache's, outlive a test.
   forceExit: true,

@@ -6,7 +6,7 @@ import { saveFile } from "../device/save-file";
 import { showToast } from "../store/toast.store";
 import { call, pathOf, type AnyInput, type Input, type Output } from "./client";
 import { describeFailure, isRefusal, replyOf } from "./failure";
-import { newIdempotencyKey } from "./idempotency";
+import { randomKey } from "./random-key";
 import { refresh } from "./query-client";
 
 interface ReadOptions {
@@ -82,7 +82,7 @@ export function useWrite<E extends Endpoint>(endpoint: E, { refreshes = [] }: Wr
   const mutation = useMutation({
     async mutationFn({ idempotencyKey, ...input }: Input<E> & { idempotencyKey?: string }) {
       const attempt = JSON.stringify(input);
-      const key = idempotencyKey ?? unsettledKeys.current.get(attempt) ?? newIdempotencyKey();
+      const key = idempotencyKey ?? unsettledKeys.current.get(attempt) ?? randomKey();
       unsettledKeys.current.set(attempt, key);
       try {
         const reply = await call(endpoint, input as Input<E>, { idempotencyKey: key });

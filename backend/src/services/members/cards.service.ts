@@ -58,7 +58,11 @@ export function setCardValidity(ctx: Context, actor: Actor, memberId: string, va
   return inTransaction(ctx, async (ctx) => {
     const previous = (await readMemberRecord(ctx, actor, memberId)).card.validUntil;
     const card = found(
-      await ctx.db.update(membershipCards).set({ validUntil }).where(eq(membershipCards.memberId, memberId)).returning(),
+      await ctx.db
+        .update(membershipCards)
+        .set({ validUntil })
+        .where(eq(membershipCards.memberId, memberId))
+        .returning(),
     );
     await audit(ctx, actor, { action: "card.changed", targetId: memberId, data: { previous, validUntil } });
     await announceValidity(ctx, [memberId], validUntil);

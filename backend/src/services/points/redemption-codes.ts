@@ -13,4 +13,5 @@ export function tidyCode(typed: string): string {
   return `${bare.slice(0, LENGTH / 2)}-${bare.slice(LENGTH / 2)}`;
 }
 
-export const newCode = () => tidyCode(Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join(""));
+export const newCode = () =>
+  tidyCode(Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join(""));

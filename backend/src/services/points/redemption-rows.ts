@@ -11,10 +11,8 @@ import { imageUrl } from "../media/media-urls";
 
 type Day = string | Placeholder;
 
-export const isUsableOn = (day: Day) =>
-  sql`(${redemptions.status} = 'issued' and ${redemptions.validUntil} >= ${day})`;
-export const hasLapsedBy = (day: Day) =>
-  sql`(${redemptions.status} = 'issued' and ${redemptions.validUntil} < ${day})`;
+export const isUsableOn = (day: Day) => sql`(${redemptions.status} = 'issued' and ${redemptions.validUntil} >= ${day})`;
+export const hasLapsedBy = (day: Day) => sql`(${redemptions.status} = 'issued' and ${redemptions.validUntil} < ${day})`;
 export const statusOn = (day: Day) =>
   sql<RedemptionStatus>`case when ${hasLapsedBy(day)} then 'expired' else ${redemptions.status} end`;
 

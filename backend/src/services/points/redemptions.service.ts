@@ -23,7 +23,10 @@ async function takeFromStock(ctx: Context, benefitId: string): Promise<void> {
   if (taken.length === 0) throw new ApiError("OUT_OF_STOCK");
 }
 
-async function insertWithFreeCode(ctx: Context, values: Omit<typeof redemptions.$inferInsert, "code">): Promise<string> {
+async function insertWithFreeCode(
+  ctx: Context,
+  values: Omit<typeof redemptions.$inferInsert, "code">,
+): Promise<string> {
   const [inserted] = await ctx.db
     .insert(redemptions)
     .values({ ...values, code: newCode() })

@@ -20,7 +20,9 @@ const pointsWhere = (condition: SQL) => sql<number>`coalesce(sum(abs(${delta})) 
 export async function readPointsByMonth(ctx: Context, actor: Actor): Promise<{ months: PointsMonth[] }> {
   requireAdmin(actor);
   const thisMonth = localTime(ctx).startOf("month");
-  const starts = Array.from({ length: MONTHS_SHOWN }, (_, index) => thisMonth.plus({ months: index + 1 - MONTHS_SHOWN }));
+  const starts = Array.from({ length: MONTHS_SHOWN }, (_, index) =>
+    thisMonth.plus({ months: index + 1 - MONTHS_SHOWN }),
+  );
   const boundaries = sql.param(starts.map((start) => start.toISO()));
   const totals = await ctx.db
     .select({
@@ -34,7 +36,12 @@ export async function readPointsByMonth(ctx: Context, actor: Actor): Promise<{ m
     .groupBy(sql`1`);
 
   const months = starts.map((start, index) => {
-    const { issued = 0, redeemed = 0, refunded = 0, removed = 0 } = totals.find(({ position }) => position === index + 1) ?? {};
+    const {
+      issued = 0,
+      redeemed = 0,
+      refunded = 0,
+      removed = 0,
+    } = totals.find(({ position }) => position === index + 1) ?? {};
     return { month: dateOf(start), issued, redeemed, refunded, removed };
   });
   return { months };

@@ -1,5 +1,5 @@
 import { MAX_POST_IMAGES, MAX_POST_LENGTH, postInput } from "@hub/contract/feed";
-import { randomUUID } from "expo-crypto";
+import { randomKey } from "../../api/random-key";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -24,7 +24,7 @@ const draftSchema = postInput.extend({ imageUrls: photosField.max(MAX_POST_IMAGE
 export default function NewPostScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const [firstKey] = useState(randomUUID);
+  const [firstKey] = useState(randomKey);
   const form = useSchemaForm(draftSchema, { body: "", imageUrls: [], idempotencyKey: firstKey });
   const discardDraft = useDraft("post", form);
   const create = useCreatePost();
@@ -41,7 +41,7 @@ export default function NewPostScreen() {
       await create.run({ body: { body, imageUrls }, idempotencyKey });
     } catch (error) {
       if (replyOf(error)?.error !== "IDEMPOTENCY_KEY_REUSED") throw error;
-      return form.setValue("idempotencyKey", randomUUID());
+      return form.setValue("idempotencyKey", randomKey());
     }
     await discardDraft();
     goBack();

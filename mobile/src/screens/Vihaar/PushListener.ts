@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomUUID } from "expo-crypto";
+import { randomKey } from "../../api/random-key";
 import { t } from "i18next";
 import { useEffect } from "react";
 import { useNotificationSettings } from "../../api/push.api";
@@ -17,7 +17,7 @@ const openVihaar = () => navigate("Vihaar");
 
 /** With no vendor to issue a token, the device makes up its own. */
 async function registerDevice(): Promise<void> {
-  const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomUUID();
+  const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomKey();
   await AsyncStorage.setItem(TOKEN_KEY, token);
   await pushGateway.register(token);
 }

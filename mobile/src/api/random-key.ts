@@ -1,4 +1,4 @@
 import { getRandomValues } from "expo-crypto";
 
 /** Not `randomUUID`, which a browser withholds from a page served over plain HTTP. */
-export const newIdempotencyKey = () => getRandomValues(new Uint32Array(4)).join("-");
+export const randomKey = () => getRandomValues(new Uint32Array(4)).join("-");

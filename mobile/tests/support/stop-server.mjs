@@ -1,9 +1,9 @@
-const { once } = require("node:events");
-const { rmSync } = require("node:fs");
+import { once } from "node:events";
+import { rmSync } from "node:fs";
 
-module.exports = async function stopServer() {
+export default async function stopServer() {
   const { server, dataDir } = globalThis.testServer;
   server.kill();
   await once(server, "exit");
   rmSync(dataDir, { recursive: true });
-};
+}

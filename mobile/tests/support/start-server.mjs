@@ -1,11 +1,12 @@
-const { spawn } = require("node:child_process");
-const { mkdtempSync } = require("node:fs");
-const { tmpdir } = require("node:os");
-const { join } = require("node:path");
-const { createInterface } = require("node:readline");
+import { spawn } from "node:child_process";
+import { mkdtempSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { createInterface } from "node:readline";
+import { fileURLToPath } from "node:url";
 
 /** Starts the built program with its sample data, for every test file to call. */
-module.exports = async function startServer() {
+export default async function startServer() {
   const dataDir = mkdtempSync(join(tmpdir(), "hub-app-test-"));
   const env = {
     PATH: process.env.PATH,
@@ -16,15 +17,19 @@ module.exports = async function startServer() {
     UPI_ID: "sangh@examplebank",
     UPI_NAME: "Sample Sangh",
   };
-  const server = spawn(process.execPath, [require.resolve("../../../backend/dist/bin/community-hub.js"), "local"], {
-    env,
-    cwd: dataDir,
-    stdio: ["ignore", "pipe", "inherit"],
-  });
+  const server = spawn(
+    process.execPath,
+    [fileURLToPath(new URL("../../../backend/dist/bin/community-hub.js", import.meta.url)), "local"],
+    {
+      env,
+      cwd: dataDir,
+      stdio: ["ignore", "pipe", "inherit"],
+    },
+  );
   globalThis.testServer = { server, dataDir };
   for await (const line of createInterface(server.stdout)) {
     const address = /http:\/\/[\d.:]+/.exec(line);
     if (address) return void (process.env.EXPO_PUBLIC_API_URL = address[0]);
   }
   throw new Error("The server did not start. Run `npm run build` first.");
-};
+}
