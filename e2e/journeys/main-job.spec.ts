@@ -37,15 +37,15 @@ test("the main job runs against npm start, and its data is there after a restart
   await choose(page, "Food");
   await press(page, "Continue to payment");
   await press(page, "Pay ₹499");
-  await expect(shown(page, /active/i)).toBeVisible();
+  await press(page, "Go to my store");
+  await expect(shown(page, /^Active$/)).toBeVisible();
   await expectBalance("150");
 
   await open("my-store");
   await press(page, "Add product");
-  await page.getByRole("textbox", { name: /name/i }).first().fill("Mohanthal");
-  await page.getByRole("textbox", { name: /^Price/ }).fill("450");
+  await fill(page, { "Product name": "Mohanthal", "Price in rupees": "450" });
   await addPhotos(page);
-  await press(page, /^Save( product)?$/);
+  await press(page, /^Save$/);
   await expect(page.getByRole("button", { name: /Mohanthal/ }).first()).toBeVisible();
 
   const buyer = await browser.newPage();
@@ -65,7 +65,7 @@ test("the main job runs against npm start, and its data is there after a restart
 
   await first.stop();
   const second = await npmStart(settings);
-  const owner = await apiAt(url).callerWith(JSON.parse(await page.evaluate(() => localStorage.getItem("session"))));
+  const owner = apiAt(url).callerWith(JSON.parse(await page.evaluate(() => localStorage.getItem("session"))));
   expect(await owner.points()).toBe(90);
   expect((await owner.get("/redemptions")).body.items).toMatchObject([{ code }]);
   const { items } = (await owner.get("/market/search?q=mohanthal")).body;

@@ -1,6 +1,7 @@
 import { createReadStream, existsSync } from "node:fs";
 import { copyFile, mkdtemp, readFile, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
+import { Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
 import { extract } from "tar";
@@ -27,7 +28,11 @@ async function holdsData(settings: StorageSettings): Promise<boolean> {
 async function unpack(file: string, folder: string): Promise<Manifest> {
   try {
     // Read through once for the checksum, so that a damaged file unpacks nothing.
-    await pipeline(createReadStream(file), createGunzip().resume());
+    await pipeline(
+      createReadStream(file),
+      createGunzip(),
+      new Writable({ write: (_chunk, _encoding, done) => done() }),
+    );
     await extract({ file, cwd: folder, strict: true, preserveOwner: false });
     return manifestSchema.parse(JSON.parse(await readFile(join(folder, ENTRY.manifest), "utf8")));
   } catch (error) {
