@@ -23,6 +23,7 @@ export interface Download {
   /** With a name it is saved; without, it is shown. */
   fileName?: string;
   headers?: Record<string, string>;
+  status?: number;
 }
 
 export interface Call<E extends Endpoint> {
@@ -58,9 +59,10 @@ function fingerprintOf(request: Request, body: unknown, file?: UploadedFile): st
   return hash.update(file?.bytes ?? "").digest("base64url");
 }
 
-function sendDownload(response: Response, type: string, { content, fileName, headers }: Download): void {
+function sendDownload(response: Response, type: string, { content, fileName, headers, status = 200 }: Download): void {
   if (fileName) response.attachment(fileName);
   response
+    .status(status)
     .type(type)
     .set(headers ?? {})
     .send(content);
