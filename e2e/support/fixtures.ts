@@ -26,6 +26,7 @@ export const test = base.extend({
         const { tokens } = await hub.signIn(member.identifier);
         await context.addInitScript(
           (session) => {
+            if (location.protocol === "about:") return;
             if (!localStorage.getItem("seeded")) localStorage.setItem("session", session);
             localStorage.setItem("seeded", "yes");
           },
