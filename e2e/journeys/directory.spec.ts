@@ -1,6 +1,18 @@
 import { ok } from "../../backend/tests/support/api";
-import { PDF, STHANAK, VIHAAR } from "../../backend/tests/support/directory";
-import { choose, expect, fill, fillDate, openTab, pickFiles, press, shown, test } from "../support/fixtures";
+import { PDF, STHANAK, submitListing, VIHAAR } from "../../backend/tests/support/directory";
+import {
+  addPhotos,
+  choose,
+  expect,
+  field,
+  fill,
+  fillDate,
+  openTab,
+  pickFiles,
+  press,
+  shown,
+  test,
+} from "../support/fixtures";
 
 test("acceptance check 7: a listing appears once an admin verifies it", async ({ hub, openApp }) => {
   const [admin, doctor] = [await hub.admin(), await hub.join({ name: "Asha Mehta" })];
@@ -24,6 +36,28 @@ test("acceptance check 7: a listing appears once an admin verifies it", async ({
   await press(desk, "I have checked it again");
   await press(desk, "Verify");
   await expect(page.getByRole("button", { name: /Asha Mehta.*Verified/ })).toBeVisible();
+});
+
+test("a rejected listing shows the admin's reason, and is mended and resubmitted", async ({ hub, openApp }) => {
+  const [admin, doctor] = [await hub.admin(), await hub.join({ name: "Asha Mehta" })];
+  const { id } = await submitListing(doctor);
+  const desk = await openApp(admin, `admin/professionals/${id}`);
+  await press(desk, "Reject");
+  await fill(desk, { Reason: "The number is not the certificate's" });
+  await desk.getByRole("dialog").getByRole("button", { name: "Reject" }).click();
+  await expect(shown(desk, "Listing rejected")).toBeVisible();
+
+  const page = await openApp(doctor, "my-listing");
+  await press(page, "Edit and resubmit");
+  await fill(page, { "Registration number": "RMC-2002" });
+  await expect(shown(page, "The admin's reason: The number is not the certificate's")).toBeVisible();
+  await press(page, "Back");
+  await press(page, "Keep editing");
+  await press(page, "Submit for verification");
+  await expect(shown(page, "Waiting for verification")).toBeVisible();
+  expect((await ok(admin.get("/admin/professionals"))).items).toMatchObject([
+    { id, regNo: "RMC-2002", rejectReason: null },
+  ]);
 });
 
 test("acceptance check 11: an opened arti reads offline, and Sthanaks are still found", async ({ hub, openApp }) => {
@@ -89,6 +123,13 @@ test("acceptance check 12: a follower is notified of a new place", async ({ hub,
   await expect.poll(() => page.evaluate("window.notified")).toBe(news);
   await expect(shown(page, "Staying at Ajmer")).toBeVisible();
   await expect(shown(page, "Updated 6 Jan 2027, 9:35 AM")).toBeVisible();
+
+  await page.goto("notification-settings");
+  const alerts = page.getByRole("switch", { name: "Vihaar changes" });
+  await alerts.click();
+  await expect(alerts).not.toBeChecked();
+  await page.goto("vihaar");
+  await expect(shown(page, "Vihaar alerts are off")).toBeVisible();
 });
 
 test("the Anupurvi is recited by taps, and a quote is kept and shared", async ({ hub, openApp }) => {
@@ -111,4 +152,38 @@ test("the Anupurvi is recited by taps, and a quote is kept and shared", async ({
   await page.getByRole("switch", { name: "Only my favourites" }).click();
   await expect(page.getByText("Humility is the root")).toBeHidden();
   await expect(shown(page, "Souls help one another")).toBeVisible();
+});
+
+test("an admin adds, edits and deletes a text, and adds and edits a quote", async ({ hub, openApp }) => {
+  const admin = await hub.admin();
+  const desk = await openApp(admin, "admin/texts");
+  await press(desk, "Add a text");
+  await choose(desk, "Paths");
+  await fill(desk, { Title: "Evening reading", Text: "First line\nSecond line" });
+  await press(desk, "Save");
+  await press(desk, /Evening reading/);
+  await expect(field(desk, "Text")).toHaveValue("First line\nSecond line");
+  await fill(desk, { Title: "Morning reading", "Source (optional)": "Our Sthanak" });
+  await press(desk, "Save");
+  await press(desk, /Morning reading/);
+  expect((await ok(admin.get("/content?kind=path&language=en"))).items).toContainEqual(
+    expect.objectContaining({ title: "Morning reading", body: "First line\nSecond line", source: "Our Sthanak" }),
+  );
+  await press(desk, "Delete");
+  await desk.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await expect(desk.getByRole("button", { name: "Add a text" })).toBeVisible();
+  await expect(desk.getByText("Morning reading")).toHaveCount(0);
+
+  await desk.goto("admin/quotes");
+  await press(desk, "Add a quote");
+  await fill(desk, { Quote: "Live and let live" });
+  await addPhotos(desk);
+  await press(desk, "Save");
+  await press(desk, /Live and let live/);
+  await fill(desk, { "Source (optional)": "A saying" });
+  await press(desk, "Save");
+  await expect(desk.getByRole("button", { name: /Live and let live.*A saying/ })).toBeVisible();
+  expect((await ok(admin.get("/quotes"))).items).toContainEqual(
+    expect.objectContaining({ text: "Live and let live", source: "A saying", imageUrl: expect.any(String) }),
+  );
 });

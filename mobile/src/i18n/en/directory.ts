@@ -46,6 +46,8 @@ export const directory = {
     empty: "No listings with this status. New ones arrive under “Waiting for verification”.",
     verify: "Verify",
     reject: "Reject",
+    verified: "Listing verified",
+    rejected: "Listing rejected",
     rejectQuestion: "Reject this listing?",
     rejectEffect: "The member sees your reason, and can resubmit.",
     changed: "The member edited this listing after you opened it. Check the details and the proof again.",

@@ -6,7 +6,7 @@ export const feed: Translated<typeof english.feed> = {
   empty: "હજી કોઈ પોસ્ટ નથી — પહેલી પોસ્ટ તમે લખો",
   write: "પોસ્ટ લખો",
   newPosts: "નવી પોસ્ટ જુઓ",
-  deletedMember: "દૂર થયેલ સભ્ય",
+  deletedMember: "ભૂતપૂર્વ સભ્ય",
   post: {
     title: "પોસ્ટ",
     options: "{{name}}ની પોસ્ટના વિકલ્પો",
@@ -21,9 +21,9 @@ export const feed: Translated<typeof english.feed> = {
     readAll: "આખી પોસ્ટ વાંચો",
     delete: "પોસ્ટ કાઢી નાખો",
     deleteQuestion: "આ પોસ્ટ કાઢી નાખવી છે?",
-    deleteEffect: "તેના ફોટા અને ટિપ્પણીઓ પણ નીકળી જશે. તમારા પોઇન્ટ રહેશે.",
+    deleteEffect: "તેના ફોટા અને ટિપ્પણીઓ પણ નીકળી જશે. તમારા પૉઇન્ટ રહેશે.",
     deleted: "પોસ્ટ કાઢી નાખી",
-    removed: "સંચાલકે તમારી એક પોસ્ટ દૂર કરી. કારણ: {{reason}}",
+    removed: "ઍડમિને તમારી એક પોસ્ટ દૂર કરી. કારણ: {{reason}}",
   },
   comment: {
     options: "{{name}}ની ટિપ્પણીના વિકલ્પો",
@@ -33,13 +33,13 @@ export const feed: Translated<typeof english.feed> = {
     added: "ટિપ્પણી ઉમેરાઈ",
     delete: "ટિપ્પણી કાઢી નાખો",
     deleteQuestion: "આ ટિપ્પણી કાઢી નાખવી છે?",
-    deleteEffect: "તે પાછી લાવી શકાશે નહીં. તમારા પોઇન્ટ રહેશે.",
+    deleteEffect: "તે પાછી લાવી શકાશે નહીં. તમારા પૉઇન્ટ રહેશે.",
     deleted: "ટિપ્પણી કાઢી નાખી",
-    removed: "સંચાલકે તમારી એક ટિપ્પણી દૂર કરી. કારણ: {{reason}}",
+    removed: "ઍડમિને તમારી એક ટિપ્પણી દૂર કરી. કારણ: {{reason}}",
   },
   photo: {
     open: "ફોટો {{number}} ખોલો",
-    position: "{{total}}માંથી ફોટો {{number}}",
+    position: "ફોટો {{number}} / {{total}}",
     previous: "પાછલો ફોટો",
     next: "આગળનો ફોટો",
   },
@@ -56,7 +56,7 @@ export const feed: Translated<typeof english.feed> = {
   guidelines: {
     title: "તમારી પહેલી પોસ્ટ પહેલાં",
     summary:
-      "તમારી પોસ્ટ દરેક સભ્ય વાંચી શકે છે. દરેક વ્યક્તિ અને દરેક સંપ્રદાય પ્રત્યે આદરથી લખો, અને કોઈની અંગત વિગતો ન મૂકો. સમુદાયની માર્ગદર્શિકાનો ભંગ કરતી પોસ્ટ સંચાલકો દૂર કરે છે.",
+      "તમારી પોસ્ટ દરેક સભ્ય વાંચી શકે છે. દરેક વ્યક્તિ અને દરેક સંપ્રદાય પ્રત્યે આદરથી લખો, અને કોઈની અંગત વિગતો ન મૂકો. સમાજની માર્ગદર્શિકાનો ભંગ કરતી પોસ્ટ ઍડમિન દૂર કરે છે.",
     read: "માર્ગદર્શિકા વાંચો",
     accept: "સ્વીકારીને પોસ્ટ કરો",
   },
@@ -67,12 +67,12 @@ export const feed: Translated<typeof english.feed> = {
       comment: "આ ટિપ્પણીની ફરિયાદ",
       matri_profile: "આ પ્રોફાઇલની ફરિયાદ",
       store: "આ દુકાનની ફરિયાદ",
-      product: "આ વસ્તુની ફરિયાદ",
+      product: "આ ઉત્પાદનની ફરિયાદ",
     },
-    message: "તમારી ફરિયાદ અને તમારું નામ ફક્ત સંચાલકો જુએ છે.",
+    message: "તમારી ફરિયાદ અને તમારું નામ ફક્ત ઍડમિન જુએ છે.",
     reason: "શું ખોટું છે?",
     send: "ફરિયાદ મોકલો",
-    thanks: "આભાર. તમારી ફરિયાદ સંચાલકો સુધી પહોંચી ગઈ છે.",
+    thanks: "આભાર. તમારી ફરિયાદ ઍડમિન સુધી પહોંચી ગઈ છે.",
   },
   blocks: {
     title: "બ્લૉક કરેલા સભ્યો",
@@ -93,29 +93,29 @@ export const feed: Translated<typeof english.feed> = {
   queue: {
     title: "ફરિયાદો",
     empty: "કોઈ ફરિયાદ બાકી નથી. નવી ફરિયાદો અહીં દેખાશે.",
-    opened: "એક સભ્યની ફરિયાદ સંચાલકની રાહ જુએ છે.",
+    opened: "એક નવી ફરિયાદ પર નિર્ણય બાકી છે.",
     kinds: {
       post: "પોસ્ટ",
       comment: "ટિપ્પણી",
       matri_profile: "લગ્ન પ્રોફાઇલ",
       store: "દુકાન",
-      product: "વસ્તુ",
+      product: "ઉત્પાદન",
     },
     hidden: "તમારા નિર્ણય સુધી છુપાવેલી છે",
-    suspended: "સભ્ય સસ્પેન્ડ",
-    gone: "તેના માલિકે તે પહેલેથી કાઢી નાખ્યું છે.",
+    suspended: "સભ્યપદ સ્થગિત",
+    gone: "સભ્યએ તે પહેલેથી કાઢી નાખ્યું છે.",
     reports_one: "{{count}} ફરિયાદ",
     reports_other: "{{count}} ફરિયાદો",
     remove: "દૂર કરો",
     removeQuestion: "આ દૂર કરવું છે?",
     removeEffects: {
-      post: "પોસ્ટ કાયમ માટે નીકળી જશે અને તેના પોઇન્ટ પાછા લેવાશે.",
-      comment: "ટિપ્પણી કાયમ માટે નીકળી જશે અને તેના પોઇન્ટ પાછા લેવાશે.",
+      post: "પોસ્ટ કાયમ માટે નીકળી જશે અને તેના પૉઇન્ટ પાછા લેવાશે.",
+      comment: "ટિપ્પણી કાયમ માટે નીકળી જશે અને તેના પૉઇન્ટ પાછા લેવાશે.",
       matri_profile: "બીજા સભ્યોને આ પ્રોફાઇલ નહીં દેખાય.",
-      store: "સંચાલક ફરી ચાલુ ન કરે ત્યાં સુધી દુકાન સસ્પેન્ડ રહેશે.",
-      product: "વસ્તુ બજારમાંથી નીકળી જશે.",
+      store: "ઍડમિન ફરી ચાલુ ન કરે ત્યાં સુધી દુકાન સ્થગિત રહેશે.",
+      product: "ઉત્પાદન બજારમાંથી નીકળી જશે.",
     },
-    removeReason: "કારણ (માલિક આ વાંચશે)",
+    removeReason: "કારણ (સભ્ય આ વાંચશે)",
     removed: "દૂર કર્યું",
     dismiss: "ફગાવી દો",
     dismissQuestion: "આ ફરિયાદો ફગાવી દેવી છે?",
@@ -123,12 +123,12 @@ export const feed: Translated<typeof english.feed> = {
     dismissed: "ફરિયાદો ફગાવી દીધી",
   },
   suspend: {
-    button: "સભ્યને સસ્પેન્ડ કરો",
-    question: "આ સભ્યને સસ્પેન્ડ કરવા છે?",
+    button: "સભ્યપદ સ્થગિત કરો",
+    question: "આ સભ્યપદ સ્થગિત કરવું છે?",
     effect:
-      "તેઓ સાઇન આઉટ થશે અને સાઇન ઇન નહીં કરી શકે. સંચાલક ફરી ચાલુ ન કરે ત્યાં સુધી તેમની પોસ્ટ, ટિપ્પણીઓ, દુકાન અને પ્રોફાઇલ છુપાયેલી રહેશે.",
-    confirm: "સસ્પેન્ડ કરો",
-    done: "સભ્ય સસ્પેન્ડ છે.",
+      "તેઓ સાઇન આઉટ થશે અને સાઇન ઇન નહીં કરી શકે. ઍડમિન ફરી ચાલુ ન કરે ત્યાં સુધી તેમની પોસ્ટ, ટિપ્પણીઓ, દુકાન અને પ્રોફાઇલ છુપાયેલી રહેશે.",
+    confirm: "સ્થગિત કરો",
+    done: "સભ્યપદ સ્થગિત થયું.",
   },
   restore: {
     button: "સભ્યપદ ફરી ચાલુ કરો",
@@ -140,13 +140,13 @@ export const feed: Translated<typeof english.feed> = {
   audit: {
     report_actioned: "ફરિયાદ થયેલી સામગ્રી દૂર કરી",
     report_dismissed: "ફરિયાદો ફગાવી",
-    member_suspended: "સભ્યને સસ્પેન્ડ કર્યા",
+    member_suspended: "સભ્યપદ સ્થગિત કર્યું",
     member_restored: "સભ્યપદ ફરી ચાલુ કર્યું",
   },
 };
 
 export const feedErrors: Record<keyof typeof contract.feedErrors, string> = {
-  CANNOT_SUSPEND_SELF: "તમે તમારું પોતાનું ખાતું સસ્પેન્ડ કરી શકતા નથી.",
+  CANNOT_SUSPEND_SELF: "તમે તમારું પોતાનું ખાતું સ્થગિત કરી શકતા નથી.",
 };
 
 export const feedProblems: Record<keyof typeof contract.feedProblems, string> = {

@@ -16,6 +16,7 @@ import { FormCity, FormText } from "../../forms/FormFields";
 import { FormScreen } from "../../forms/FormScreen";
 import { useSchemaForm } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
+import { showToast } from "../../store/toast.store";
 import { formatProfession, KNOWN_PROFESSIONS, storedProfession } from "./professions";
 import { ProofField, type Proof } from "./ProofField";
 
@@ -24,7 +25,21 @@ const schema = listingInput.extend({
   proofUrl: z.custom<Proof>(Boolean, problem("proofMissing")),
 });
 
-export function ListingForm({ listing }: { listing?: Listing }) {
+function Introduction({ listing }: { listing?: Listing }) {
+  const { t } = useTranslation();
+  if (listing?.status === "verified") return <Notice text={t("directory.listing.recheckHint")} />;
+  if (listing?.status === "rejected")
+    return <Notice tone="waiting" text={t("directory.listing.rejected", { reason: listing.rejectReason })} />;
+  return <AppText color="quiet">{t("directory.listing.intro")}</AppText>;
+}
+
+interface Props {
+  listing?: Listing;
+  /** Its screen goes on to show the saved listing, so there is nothing to go back to. */
+  stays?: boolean;
+}
+
+export function ListingForm({ listing, stays }: Props) {
   const { t } = useTranslation();
   const me = useMe().data;
   const form = useSchemaForm(schema, {
@@ -49,7 +64,9 @@ export function ListingForm({ listing }: { listing?: Listing }) {
     const profession =
       listing && typed === formatProfession(listing.profession) ? listing.profession : storedProfession(typed);
     await submit.run({ body: { ...details, profession, proofUrl } });
-    if (listing) leave();
+    if (stays) return;
+    showToast(t("common.saved"));
+    leave();
   });
 
   return (
@@ -59,11 +76,7 @@ export function ListingForm({ listing }: { listing?: Listing }) {
       onSave={save}
       saveLabel={verified ? undefined : t("directory.listing.submit")}
     >
-      {verified ? (
-        <Notice text={t("directory.listing.recheckHint")} />
-      ) : (
-        <AppText color="quiet">{t("directory.listing.intro")}</AppText>
-      )}
+      <Introduction listing={listing} />
       <Controller
         control={control}
         name="profession"

@@ -11,6 +11,7 @@ import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { useGoBack, useParams } from "../../navigation/hooks";
 import { askReason } from "../../store/dialog.store";
+import { showToast } from "../../store/toast.store";
 import { OpenProofButton, ProfessionalDetails } from "./ProfessionalParts";
 
 /** Decides on the version that the admin saw. A newer one has to be looked at first. */
@@ -21,6 +22,11 @@ function Decision({ listing: { id, status, updatedAt } }: { listing: Listing }) 
   const reject = useRejectListing();
   const [seen, setSeen] = useState(updatedAt);
 
+  const leaveAs = (outcome: "verified" | "rejected") => () => {
+    showToast(t(`directory.review.${outcome}`));
+    goBack();
+  };
+
   async function askToReject() {
     const reason = await askReason({
       title: t("directory.review.rejectQuestion"),
@@ -29,7 +35,7 @@ function Decision({ listing: { id, status, updatedAt } }: { listing: Listing }) 
       confirmLabel: t("directory.review.reject"),
       destructive: true,
     });
-    if (reason) reject.fire({ params: { id }, body: { reason, updatedAt: seen } }, goBack);
+    if (reason) reject.fire({ params: { id }, body: { reason, updatedAt: seen } }, leaveAs("rejected"));
   }
 
   if (seen !== updatedAt)
@@ -56,7 +62,7 @@ function Decision({ listing: { id, status, updatedAt } }: { listing: Listing }) 
           grow
           label={t("directory.review.verify")}
           busy={verify.busy}
-          onPress={() => verify.fire({ params: { id }, body: { updatedAt: seen } }, goBack)}
+          onPress={() => verify.fire({ params: { id }, body: { updatedAt: seen } }, leaveAs("verified"))}
         />
       )}
     </Row>

@@ -20,7 +20,7 @@ export default function MyListingScreen() {
   if (query.data === null)
     return (
       <QueryScreen title={t("directory.listing.mine")} query={me}>
-        {() => <ListingForm />}
+        {() => <ListingForm stays />}
       </QueryScreen>
     );
 

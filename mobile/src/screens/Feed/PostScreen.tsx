@@ -7,7 +7,7 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
-import { PagedList } from "../../components/PagedList";
+import { PagedList, type Pages } from "../../components/PagedList";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
 import { FormText } from "../../forms/FormFields";
@@ -64,13 +64,13 @@ function CommentForm({ postId }: { postId: string }) {
   );
 }
 
-function Conversation({ post }: { post: Post }) {
+function Conversation({ post, comments }: { post: Post; comments: Pages<Comment> }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
     <Screen list title={t("feed.post.title")} footer={<CommentForm postId={post.id} />}>
       <PagedList
-        pages={useComments(post.id)}
+        pages={comments}
         header={<PostCard whole post={post} onGone={goBack} />}
         empty={t("feed.comment.empty")}
         renderItem={(comment) => <CommentCard comment={comment} />}
@@ -82,9 +82,10 @@ function Conversation({ post }: { post: Post }) {
 export default function PostScreen() {
   const { t } = useTranslation();
   const { id } = useParams<"Post">();
+  const comments = useComments(id);
   return (
     <QueryScreen title={t("feed.post.title")} query={usePost(id)}>
-      {(post) => <Conversation key={post.id} post={post} />}
+      {(post) => <Conversation key={post.id} post={post} comments={comments} />}
     </QueryScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNotificationSettings, useSaveNotificationSettings } from "../../api/push.api";
 import { AppText } from "../../components/AppText";
@@ -10,6 +11,14 @@ import { PermissionHint } from "./PermissionHint";
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const save = useSaveNotificationSettings();
+  const [wanted, setWanted] = useState(false);
+
+  function change(vihaar: boolean) {
+    if (save.busy) return;
+    setWanted(vihaar);
+    save.fire({ body: { vihaar } });
+  }
+
   return (
     <Screen title={t("directory.alerts.title")}>
       <QueryState query={useNotificationSettings()}>
@@ -20,8 +29,8 @@ export default function NotificationSettingsScreen() {
                 writes
                 label={t("directory.alerts.vihaar")}
                 hint={t("directory.alerts.vihaarHint")}
-                value={vihaar}
-                onChange={(wanted) => save.fire({ body: { vihaar: wanted } })}
+                value={save.busy ? wanted : vihaar}
+                onChange={change}
               />
             </Card>
             {vihaar && <PermissionHint />}
