@@ -47,7 +47,8 @@ test("acceptance check 9: age 17 is refused, and an adult's profile goes to an a
   const seventeen = new Date(Date.now() - 17.5 * 365 * 24 * 3600 * 1000).toISOString().slice(0, 10);
   await fillDate(page, "Date of birth", seventeen);
   await fill(page, {
-    "Height in cm": "160",
+    "Height: feet": "5",
+    "Height: inches": "3",
     Education: "MBA",
     Occupation: "Teacher",
     City: "Surat",
@@ -64,7 +65,7 @@ test("acceptance check 9: age 17 is refused, and an adult's profile goes to an a
 
   const desk = await openApp(await hub.admin(), "admin/matrimonial");
   await press(desk, /Teacher/);
-  await expect(shown(desk, "160 cm (5 ft 3 in)")).toBeVisible();
+  await expect(shown(desk, "5 ft 3 in (160 cm)")).toBeVisible();
   await ok(member.put("/me/matrimonial", { ...(await ok(member.get("/me/matrimonial"))), about: "Added later" }));
   await press(desk, "Approve");
   await expect(shown(desk, "Added later")).toBeVisible();

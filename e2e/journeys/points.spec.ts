@@ -43,7 +43,7 @@ test("a member earns and redeems, the partner store marks the code used, and the
   const member = await hub.join({ name: "Asha Shah" });
   hub.advance({ days: 1 });
   const page = await openApp(member, "points");
-  await expect(shown(page, "+1 Punya Points")).toBeVisible();
+  await expect(shown(page, "+1 Punya Point")).toBeVisible();
   const code = await redeemBook(page);
 
   const counter = await openApp(owner, "me");
@@ -77,7 +77,7 @@ test("an admin renews a requested card, adjusts points, edits a benefit and read
   await press(desk, "Save");
   await expect(shown(page, /^Valid until/)).toBeVisible();
   await press(desk, "Adjust points");
-  await fill(desk, { Points: "25", Note: "Seva at the camp" });
+  await fill(desk, { Points: "25", Reason: "Seva at the camp" });
   await press(desk, "Save");
   await expect(shown(desk, "Balance 75")).toBeVisible();
 

@@ -4,6 +4,7 @@ import { pointsEndpoints } from "@hub/contract/points";
 import { counterEndpoints, redemptionEndpoints } from "@hub/contract/redemptions";
 import { call } from "./client";
 import { usePages, useRead, useWrite } from "./hooks";
+import { orAsListed } from "./listed";
 import { refresh } from "./query-client";
 
 /** All that shows a member's balance, codes or card. */
@@ -29,12 +30,8 @@ export const useCodes = () => usePages(redemptionEndpoints.list, {}, saved);
 export const useUnusedCodes = () =>
   usePages(redemptionEndpoints.list, { query: { status: "issued", limit: 100 } }, saved);
 
-/** Falls back on the saved lists, so that a code opens offline even if it was never opened before. */
-export function useCode(id: string) {
-  const fetched = useRead(redemptionEndpoints.read, { params: { id } });
-  const listed = [...(useUnusedCodes().items ?? []), ...(useCodes().items ?? [])];
-  return { ...fetched, data: fetched.data ?? listed.find((code) => code.id === id) };
-}
+export const useCode = (id: string) =>
+  orAsListed(redemptionEndpoints.list.path, id, useRead(redemptionEndpoints.read, { params: { id } }));
 
 export const useCounterStanding = (enabled: boolean) => useRead(counterEndpoints.standing, {}, { ...saved, enabled });
 export const useHonouredCodes = () => usePages(counterEndpoints.honoured, {});

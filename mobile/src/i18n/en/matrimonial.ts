@@ -1,12 +1,13 @@
 export const matrimonial = {
   title: "Matrimonial",
   headline: "Age {{age}} · {{city}}",
-  heightValue: "{{cm}} cm ({{feet}} ft {{inches}} in)",
+  heightValue: "{{feet}} ft {{inches}} in ({{cm}} cm)",
   report: "Report",
   block: "Block",
   awaitingAnswer: "Interest sent. We will tell you when they answer.",
   awaitingYou: "They have sent you an interest.",
   wasDeclined: "The interest was declined.",
+  receivedWaiting: "Received ({{waiting}})",
   intro: {
     profile: {
       title: "1. Create a profile",
@@ -70,6 +71,7 @@ export const matrimonial = {
     minAge: "From age",
     maxAge: "To age",
     apply: "Show profiles",
+    agesFrom: "Age {{minAge}} and over",
   },
   empty: {
     profiles: "No profiles yet. Please look again in a few days.",
@@ -82,7 +84,7 @@ export const matrimonial = {
     create: "Create a profile",
     edit: "Edit profile",
     pending: "An admin will look at this profile. You can see others once it is approved.",
-    approved: "Members with an approved profile of the opposite gender can see this.",
+    approved: "Members with an approved profile of the opposite gender can see this, without your name or phone.",
     rejected: "Correct the profile and send it again.",
     hidden: "No member sees this profile, and you see no others, until you show it again.",
     hide: "Hide my profile",
@@ -96,12 +98,13 @@ export const matrimonial = {
     reviewAgain: "Changing the gender, date of birth, photos or the about text needs a new approval.",
     authorHint: "The details below are of the person who wishes to marry.",
     dobHint: "Others see only the age.",
-    heightCm: "Height in cm",
-    heightHint: "5 ft is 152 cm, and 6 ft is 183 cm.",
     about: "About (optional)",
-    aboutHint: "Family, values and hopes. Leave out phone numbers and addresses.",
+    aboutHint: "Family, values and hopes. Leave out names, phone numbers and addresses.",
     photos: "Photos (up to {{max}})",
     phoneHint: "Shown to the other side only after an interest is accepted.",
+    feet: "Height: feet",
+    inches: "Height: inches",
+    photosHint: "Only admins and members with an approved profile see them.",
   },
   send: {
     label: "Send interest",
@@ -126,6 +129,8 @@ export const matrimonial = {
     rejectQuestion: "Reject this profile?",
     rejectEffect: "The member reads your reason, and can correct the profile.",
     seen: "I have looked at it again",
+    approved: "Profile approved",
+    rejected: "Profile rejected",
   },
   events: {
     submitted: "A matrimonial profile is waiting for approval.",

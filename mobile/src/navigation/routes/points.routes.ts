@@ -3,7 +3,7 @@ import { t } from "i18next";
 import { lazy } from "react";
 import { POINTS_PATHS } from "../../api/points.api";
 import { formatDate } from "../../format/dates";
-import { formatChange } from "../../format/points";
+import { counted, formatChange } from "../../format/points";
 import type { EventRule } from "../../live/events";
 import { PointsCompanion } from "../../screens/Points/PointsCompanion";
 import type { Area } from "../area";
@@ -86,7 +86,10 @@ export const pointsArea: Area<PointsParams> = {
     "code.used": { refreshes, describe: ({ title }) => t("points.events.codeUsed", { title }), open: openCode },
     "code.expired": {
       refreshes,
-      describe: ({ title, points }) => t("points.events.codeExpired", { title, points }),
+      describe: ({ title, points }) =>
+        points
+          ? t("points.events.codeRefunded", { title, ...counted(Number(points)) })
+          : t("points.events.codeExpired", { title }),
       open: openCode,
     },
     "benefit.partnered": {
@@ -113,7 +116,7 @@ export const pointsArea: Area<PointsParams> = {
     },
     "ledger.mismatch": {
       refreshes: ["/admin/points/integrity"],
-      describe: ({ count }) => t("points.report.unsound", { members: count }),
+      describe: ({ count }) => t("points.report.unsound", counted(Number(count))),
       open: (navigate) => navigate("PointsReport"),
     },
   },

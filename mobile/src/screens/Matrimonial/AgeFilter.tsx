@@ -1,5 +1,5 @@
 import { ADULT_AGE } from "@hub/contract/age";
-import { typedNumber, wholeNumber } from "@hub/contract/fields";
+import { blankAsNull, typedNumber, wholeNumber } from "@hub/contract/fields";
 import { OLDEST_AGE } from "@hub/contract/matrimonial";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,10 +10,11 @@ import { Dialog } from "../../components/Dialog";
 import { FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 
-const age = typedNumber(wholeNumber(ADULT_AGE, OLDEST_AGE));
-const ageRange = z
-  .object({ minAge: age, maxAge: age })
-  .transform(({ minAge, maxAge }) => ({ minAge: Math.min(minAge, maxAge), maxAge: Math.max(minAge, maxAge) }));
+const age = blankAsNull(typedNumber(wholeNumber(ADULT_AGE, OLDEST_AGE)));
+const ageRange = z.object({ minAge: age, maxAge: age }).transform(({ minAge, maxAge }) => {
+  const from = minAge ?? ADULT_AGE;
+  return maxAge === null ? { minAge: from } : { minAge: Math.min(from, maxAge), maxAge: Math.max(from, maxAge) };
+});
 export type AgeRange = z.output<typeof ageRange>;
 
 interface Props {
@@ -25,10 +26,10 @@ interface Props {
 function AgeDialog({ ages, onChange }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(ageRange, {
-    minAge: String(ages?.minAge ?? ADULT_AGE),
+    minAge: String(ages?.minAge ?? ""),
     maxAge: String(ages?.maxAge ?? ""),
   });
-  const apply = form.submit(async (range) => onChange(range));
+  const apply = form.submit(async (range) => onChange(range.maxAge || range.minAge > ADULT_AGE ? range : undefined));
   return (
     <Dialog title={t("matrimonial.fields.age")} onClose={() => onChange(ages)}>
       {(["minAge", "maxAge"] as const).map((name) => (
@@ -38,11 +39,14 @@ function AgeDialog({ ages, onChange }: Props) {
           name={name}
           label={t(`matrimonial.filters.${name}`)}
           inputMode="numeric"
+          maxLength={3}
           selectTextOnFocus
+          onSubmitEditing={apply}
         />
       ))}
       <Button label={t("matrimonial.filters.apply")} onPress={apply} />
       <Button kind="secondary" label={t("matrimonial.filters.anyAge")} onPress={() => onChange(undefined)} />
+      <Button kind="plain" label={t("common.cancel")} onPress={() => onChange(ages)} />
     </Dialog>
   );
 }
@@ -50,6 +54,9 @@ function AgeDialog({ ages, onChange }: Props) {
 export function AgeFilter({ ages, onChange }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const label = ages
+    ? t(ages.maxAge ? "matrimonial.filters.ages" : "matrimonial.filters.agesFrom", ages)
+    : t("matrimonial.filters.anyAge");
 
   function pick(picked?: AgeRange) {
     setOpen(false);
@@ -58,10 +65,7 @@ export function AgeFilter({ ages, onChange }: Props) {
 
   return (
     <>
-      <Chip
-        label={`${ages ? t("matrimonial.filters.ages", ages) : t("matrimonial.filters.anyAge")} ▾`}
-        onPress={() => setOpen(true)}
-      />
+      <Chip label={`${label} ▾`} onPress={() => setOpen(true)} />
       {open && <AgeDialog ages={ages} onChange={pick} />}
     </>
   );

@@ -1,5 +1,5 @@
 import { ADULT_AGE, ageOn } from "@hub/contract/age";
-import { typedNumber } from "@hub/contract/fields";
+import { blankAsNull, typedNumber, wholeNumber } from "@hub/contract/fields";
 import {
   GENDERS,
   matriProfileInput,
@@ -9,10 +9,11 @@ import {
 } from "@hub/contract/matrimonial";
 import { formatPhone } from "@hub/contract/phone";
 import { problem } from "@hub/contract/problems";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useOwnMatriProfile, useSaveMatriProfile } from "../../api/matrimonial.api";
+import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { QueryScreen } from "../../components/QueryScreen";
 import { communityDate } from "../../format/dates";
@@ -22,14 +23,15 @@ import { FormScreen } from "../../forms/FormScreen";
 import { photosField, uploadPhotos } from "../../forms/photo-uploads";
 import { useSchemaForm } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
-import { formatHeight, sectName, SECTS } from "./profile-words";
+import { inCentimetres, inFeet, sectName, SECTS } from "./profile-words";
 
 const { shape } = matriProfileInput;
-const schema = matriProfileInput.extend({
+const schema = matriProfileInput.omit({ heightCm: true }).extend({
   gender: z.string().pipe(shape.gender),
   createdBy: z.string().pipe(shape.createdBy),
   dob: shape.dob.refine((dob) => ageOn(communityDate(), dob) >= ADULT_AGE, problem("tooYoung", ADULT_AGE)),
-  heightCm: typedNumber(shape.heightCm),
+  feet: typedNumber(wholeNumber(3, 7)),
+  inches: blankAsNull(typedNumber(wholeNumber(0, 11))),
   about: shape.about.unwrap(),
   photoUrls: photosField,
 });
@@ -38,7 +40,8 @@ const typedValuesOf = (own: OwnMatriProfile | null) => ({
   createdBy: own?.createdBy ?? "self",
   gender: own?.gender ?? "",
   dob: own?.dob ?? "",
-  heightCm: String(own?.heightCm ?? ""),
+  feet: own ? String(inFeet(own.heightCm).feet) : "",
+  inches: own ? String(inFeet(own.heightCm).inches) : "",
   education: own?.education ?? "",
   occupation: own?.occupation ?? "",
   city: own ? formatCity(own.city) : "",
@@ -52,13 +55,13 @@ function ProfileEditor({ own }: { own: OwnMatriProfile | null }) {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, typedValuesOf(own));
   const { control } = form;
-  const height = schema.shape.heightCm.safeParse(useWatch({ control, name: "heightCm" })).data;
   const saveProfile = useSaveMatriProfile();
   const leave = useLeaveGuard(form.edited);
   const sects = new Set([...SECTS, ...(own ? [own.sect] : [])]);
 
-  const save = form.submit(async ({ photoUrls, ...details }) => {
-    await saveProfile.run({ body: { ...details, photoUrls: await uploadPhotos(photoUrls, "matrimonial") } });
+  const save = form.submit(async ({ photoUrls, feet, inches, ...details }) => {
+    const heightCm = inCentimetres(feet, inches ?? 0);
+    await saveProfile.run({ body: { ...details, heightCm, photoUrls: await uploadPhotos(photoUrls, "matrimonial") } });
     leave();
   });
 
@@ -84,13 +87,13 @@ function ProfileEditor({ own }: { own: OwnMatriProfile | null }) {
         options={GENDERS.map((value) => ({ value, label: t(`matrimonial.genders.${value}`) }))}
       />
       <FormDate control={control} name="dob" label={t("profile.dob")} hint={t("matrimonial.form.dobHint")} />
-      <FormText
-        control={control}
-        name="heightCm"
-        label={t("matrimonial.form.heightCm")}
-        hint={height ? formatHeight(height) : t("matrimonial.form.heightHint")}
-        inputMode="numeric"
-      />
+      <Row style={styles.height}>
+        {(["feet", "inches"] as const).map((name) => (
+          <Column key={name} grow>
+            <FormText control={control} name={name} label={t(`matrimonial.form.${name}`)} inputMode="numeric" />
+          </Column>
+        ))}
+      </Row>
       <FormText control={control} name="education" label={t("matrimonial.fields.education")} />
       <FormText control={control} name="occupation" label={t("matrimonial.fields.occupation")} />
       <FormCity control={control} name="city" label={t("common.city")} />
@@ -111,6 +114,7 @@ function ProfileEditor({ own }: { own: OwnMatriProfile | null }) {
         control={control}
         name="photoUrls"
         label={t("matrimonial.form.photos", { max: MAX_PROFILE_PHOTOS })}
+        hint={t("matrimonial.form.photosHint")}
         max={MAX_PROFILE_PHOTOS}
       />
       <FormText
@@ -132,3 +136,5 @@ export default function EditMatriProfileScreen() {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ height: { alignItems: "flex-start" } });

@@ -1,7 +1,7 @@
 import { INTEREST_DIRECTIONS } from "@hub/contract/matrimonial";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useOwnMatriProfile } from "../../api/matrimonial.api";
+import { useInterests, useOwnMatriProfile } from "../../api/matrimonial.api";
 import { Button } from "../../components/Button";
 import { Choices } from "../../components/Chips";
 import { Screen } from "../../components/Screen";
@@ -12,17 +12,18 @@ import OwnMatriProfileScreen from "./OwnMatriProfileScreen";
 
 const SECTIONS = ["browse", ...INTEREST_DIRECTIONS] as const;
 
-export default function MatrimonialScreen() {
+function Profiles() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const own = useOwnMatriProfile().data;
+  const waiting = useInterests("received").items?.filter(({ status }) => status === "sent").length;
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("browse");
-  if (own?.status !== "approved") return <OwnMatriProfileScreen />;
+  const nameOf = (name: typeof section) =>
+    name === "received" && waiting ? t("matrimonial.receivedWaiting", { waiting }) : t(`matrimonial.sections.${name}`);
 
   const sections = (
     <Choices
       label={t("matrimonial.title")}
-      options={SECTIONS.map((value) => ({ value, label: t(`matrimonial.sections.${value}`) }))}
+      options={SECTIONS.map((value) => ({ value, label: nameOf(value) }))}
       value={section}
       onChange={setSection}
     />
@@ -42,4 +43,8 @@ export default function MatrimonialScreen() {
       {section === "browse" ? <BrowseList header={sections} /> : <InterestList direction={section} header={sections} />}
     </Screen>
   );
+}
+
+export default function MatrimonialScreen() {
+  return useOwnMatriProfile().data?.status === "approved" ? <Profiles /> : <OwnMatriProfileScreen />;
 }

@@ -1,13 +1,18 @@
 import type { BrowsedProfile, MatriProfile, ReviewedProfile } from "@hub/contract/matrimonial";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import UserIcon from "react-native-heroicons/outline/UserIcon";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
+import { colors } from "../../theme/colors";
+import { radius } from "../../theme/metrics";
 import { headlineOf, sectName } from "./profile-words";
 
+const PHOTO_SIZE = 80;
 const INTEREST_TONES = { sent: "waiting", accepted: "good", declined: "neutral" } as const;
 const STATUS_TONES = { pending: "waiting", approved: "good", rejected: "danger", hidden: "neutral" } as const;
 
@@ -31,7 +36,13 @@ export function ProfileCard({
   return (
     <Card onPress={onPress}>
       <Row>
-        {profile.thumbUrl && <Picture url={profile.thumbUrl} name={headlineOf(profile)} size={80} />}
+        {profile.thumbUrl ? (
+          <Picture url={profile.thumbUrl} name={headlineOf(profile)} size={PHOTO_SIZE} />
+        ) : (
+          <View aria-hidden style={styles.noPhoto}>
+            <UserIcon color={colors.fieldBorder} size={PHOTO_SIZE / 2} />
+          </View>
+        )}
         <Column grow gap="xs">
           <AppText variant="strong">{headlineOf(profile)}</AppText>
           <AppText color="quiet" numberOfLines={2}>
@@ -43,3 +54,14 @@ export function ProfileCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  noPhoto: {
+    width: PHOTO_SIZE,
+    height: PHOTO_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.sm,
+    backgroundColor: colors.tint,
+  },
+});

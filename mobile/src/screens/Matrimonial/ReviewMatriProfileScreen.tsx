@@ -10,6 +10,7 @@ import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
 import { useGoBack, useParams } from "../../navigation/hooks";
 import { askReason } from "../../store/dialog.store";
+import { showToast } from "../../store/toast.store";
 import { StatusBadge } from "./ProfileCard";
 import { ProfileDetails } from "./ProfileDetails";
 
@@ -21,6 +22,11 @@ function Decision({ profile: { id, status, updatedAt } }: { profile: ReviewedPro
   // A refetch may swap the profile under the admin's thumb, so a newer one must be acknowledged.
   const [seenAt, setSeenAt] = useState(updatedAt);
 
+  function leaveAs(outcome: "approved" | "rejected") {
+    showToast(t(`matrimonial.review.${outcome}`));
+    goBack();
+  }
+
   async function askToReject() {
     const reason = await askReason({
       title: t("matrimonial.review.rejectQuestion"),
@@ -29,7 +35,7 @@ function Decision({ profile: { id, status, updatedAt } }: { profile: ReviewedPro
       confirmLabel: t("matrimonial.review.reject"),
       destructive: true,
     });
-    if (reason !== null) reject.fire({ params: { id }, body: { reason } }, goBack);
+    if (reason !== null) reject.fire({ params: { id }, body: { reason } }, () => leaveAs("rejected"));
   }
 
   if (status === "pending" && seenAt !== updatedAt)
@@ -54,7 +60,7 @@ function Decision({ profile: { id, status, updatedAt } }: { profile: ReviewedPro
           grow
           label={t("matrimonial.review.approve")}
           busy={approve.busy}
-          onPress={() => approve.fire({ params: { id }, body: { updatedAt } }, goBack)}
+          onPress={() => approve.fire({ params: { id }, body: { updatedAt } }, () => leaveAs("approved"))}
         />
       )}
     </Row>

@@ -12,10 +12,14 @@ export function sectName(sect: string): string {
   return listed ? t(`matrimonial.sects.${listed}`) : sect;
 }
 
-export function formatHeight(cm: number): string {
+export function inFeet(cm: number) {
   const inches = Math.round(cm / CM_PER_INCH);
-  return t("matrimonial.heightValue", { cm, feet: Math.floor(inches / 12), inches: inches % 12 });
+  return { feet: Math.floor(inches / 12), inches: inches % 12 };
 }
+
+export const inCentimetres = (feet: number, inches: number) => Math.round((feet * 12 + inches) * CM_PER_INCH);
+
+export const formatHeight = (cm: number) => t("matrimonial.heightValue", { cm, ...inFeet(cm) });
 
 /** A profile has no name, so its age and city head it. */
 export const headlineOf = ({ age, city }: MatriProfile) => t("matrimonial.headline", { age, city: formatCity(city) });

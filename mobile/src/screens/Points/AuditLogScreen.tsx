@@ -1,3 +1,4 @@
+import { COMMUNITY_PAGES } from "@hub/contract/community-pages";
 import { formatRupees } from "@hub/contract/money";
 import type { AuditLine } from "@hub/contract/points-reports";
 import { useTranslation } from "react-i18next";
@@ -9,7 +10,7 @@ import { Notice } from "../../components/Notice";
 import { PagedList } from "../../components/PagedList";
 import { Screen } from "../../components/Screen";
 import { formatDate, formatDateTime } from "../../format/dates";
-import { formatChange } from "../../format/points";
+import { formatChange, formatPoints } from "../../format/points";
 import { en } from "../../i18n/en";
 
 /** Each area words its own actions, and the log does not know whose an action is. */
@@ -18,13 +19,15 @@ const keysOf = (action: string) => Object.keys(en).map((area) => `${area}.audit.
 function AuditCard({ line: { action, actorName, subject, note, data, createdAt } }: { line: AuditLine }) {
   const { t } = useTranslation();
   const { delta, validUntil, count, amountMinor } = data;
+  const page = COMMUNITY_PAGES.find((name) => name === data.page);
+  const about = page ? t(`account.pages.${page}`) : subject;
   return (
     <Card>
       <AppText variant="strong">{t(keysOf(action), { defaultValue: t("points.log.other") })}</AppText>
-      {!!subject && <AppText>{subject}</AppText>}
+      {!!about && <AppText>{about}</AppText>}
       {typeof delta === "number" && <Fact label={t("points.members.points")} value={formatChange(delta)} />}
       {typeof validUntil === "string" && <Fact label={t("points.cards.validUntil")} value={formatDate(validUntil)} />}
-      {typeof count === "number" && <Fact label={t("points.log.howMany")} value={String(count)} />}
+      {typeof count === "number" && <Fact label={t("points.log.howMany")} value={formatPoints(count)} />}
       {typeof amountMinor === "number" && <Fact label={t("points.log.amount")} value={formatRupees(amountMinor)} />}
       {!!note && <Notice text={note} />}
       <AppText variant="small" color="quiet">

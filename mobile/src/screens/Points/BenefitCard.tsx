@@ -1,75 +1,94 @@
-import type { Benefit, OfferedBenefit } from "@hub/contract/benefits";
-import type { PropsWithChildren } from "react";
+import type { Benefit, Blocker, OfferedBenefit } from "@hub/contract/benefits";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { AppText } from "../../components/AppText";
+import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
-import { Notice } from "../../components/Notice";
 import { Picture } from "../../components/Picture";
 import { ProgressBar } from "../../components/ProgressBar";
-import { formatDate } from "../../format/dates";
+import { Tappable } from "../../components/Tappable";
+import { TEXT_SCALE } from "../../device/reading";
+import { communityDate, formatDate } from "../../format/dates";
+import { counted, formatPoints } from "../../format/points";
 
-export function BenefitSummary({ benefit, children }: PropsWithChildren<{ benefit: Benefit }>) {
+const WORDS_WIDTH = 160;
+
+export const startsLater = ({ startsAt }: Benefit) => !!startsAt && communityDate(startsAt) > communityDate();
+
+export function BenefitSummary({ benefit: { title, imageUrl, pointsCost, stock, storeName } }: { benefit: Benefit }) {
   const { t } = useTranslation();
-  const { title, imageUrl, pointsCost, stock, perMemberLimit, startsAt, endsAt, storeName } = benefit;
   const terms = [
-    pointsCost === 0 ? t("points.benefit.free") : t("points.amount", { count: pointsCost }),
-    stock !== null && t("points.benefit.left", { stock }),
-    perMemberLimit !== null && t("points.benefit.perMember", { limit: perMemberLimit }),
-    startsAt && t("points.benefit.from", { date: formatDate(startsAt) }),
-    endsAt && t("points.benefit.until", { date: formatDate(endsAt) }),
-    storeName && t("points.benefit.at", { store: storeName }),
+    pointsCost === 0 ? t("points.benefit.free") : t("points.amount", counted(pointsCost)),
+    !!stock && t("points.benefit.left", { stock: formatPoints(stock) }),
   ];
   return (
-    <Row wrap>
-      <Picture url={imageUrl} name={title} size={56} />
-      <Column grow gap="none" style={styles.words}>
+    <Row>
+      {!!imageUrl && <Picture url={imageUrl} name={title} size={56} />}
+      <Column grow gap="none">
         <AppText variant="strong">{title}</AppText>
         <AppText variant="small" color="quiet">
           {terms.filter(Boolean).join(" · ")}
         </AppText>
+        {!!storeName && (
+          <AppText variant="small" color="quiet" numberOfLines={2}>
+            {t("points.benefit.at", { store: storeName })}
+          </AppText>
+        )}
       </Column>
-      {children}
     </Row>
+  );
+}
+
+/** Why a benefit cannot be had yet, at a glance. */
+export function Obstacle({ benefit, blocker }: { benefit: OfferedBenefit; blocker: Blocker }) {
+  const { t } = useTranslation();
+  const { missingPoints, pointsCost, startsAt } = benefit;
+  if (startsAt && startsLater(benefit))
+    return <Badge tone="waiting" label={t("points.benefit.from", { date: formatDate(startsAt) })} />;
+  if (blocker !== "INSUFFICIENT_POINTS") return <Badge label={t(`points.benefit.blockers.${blocker}`)} />;
+  const toGo = t("points.benefit.toGo", { points: formatPoints(missingPoints) });
+  return (
+    <Column gap="xs">
+      <AppText variant="label">{toGo}</AppText>
+      <ProgressBar label={toGo} fraction={1 - missingPoints / pointsCost} />
+    </Column>
   );
 }
 
 interface Props {
   benefit: OfferedBenefit;
-  busy: boolean;
-  onRedeem: () => void;
+  holdsCode: boolean;
+  onOpen: () => void;
 }
 
-export function BenefitCard({ benefit, busy, onRedeem }: Props) {
+export function BenefitCard({ benefit, holdsCode, onOpen }: Props) {
   const { t } = useTranslation();
-  const { title, description, blocker, pointsCost, missingPoints } = benefit;
-  const toGo = t("points.benefit.toGo", { points: missingPoints });
+  const { title, blocker } = benefit;
+  // The button moves below the words when large text leaves them too little room.
+  const flexBasis = WORDS_WIDTH * TEXT_SCALE * useWindowDimensions().fontScale;
   return (
     <Card>
-      <BenefitSummary benefit={benefit}>
+      <Row wrap gap="sm">
+        <Tappable onPress={() => onOpen()} style={[styles.summary, { flexBasis }]}>
+          <BenefitSummary benefit={benefit} />
+        </Tappable>
         {!blocker && (
           <Button
             writes
             label={t("points.benefit.redeem")}
             spokenLabel={t("points.benefit.redeemNamed", { title })}
-            busy={busy}
-            onPress={onRedeem}
+            onPress={onOpen}
           />
         )}
-      </BenefitSummary>
-      {!!description && <AppText variant="small">{description}</AppText>}
-      {blocker === "INSUFFICIENT_POINTS" ? (
-        <Column gap="xs">
-          <AppText variant="label">{toGo}</AppText>
-          <ProgressBar label={toGo} fraction={1 - missingPoints / pointsCost} />
-        </Column>
-      ) : (
-        blocker && <Notice tone="waiting" text={t(`errors.${blocker}`)} />
-      )}
+      </Row>
+      {holdsCode && <Badge tone="good" label={t("points.benefit.codeReady")} />}
+      {blocker && <Obstacle benefit={benefit} blocker={blocker} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ words: { minWidth: 110 } });
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
+});

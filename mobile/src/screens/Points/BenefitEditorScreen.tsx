@@ -13,6 +13,7 @@ import { asPhotos, photosField, uploadOnePhoto } from "../../forms/photo-uploads
 import { changesOf, useSchemaForm } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
 import { useParams } from "../../navigation/hooks";
+import { showToast } from "../../store/toast.store";
 import { PartnerField } from "./PartnerField";
 
 const benefitForm = benefitInput
@@ -57,7 +58,6 @@ function BenefitEditor({ benefit }: { benefit?: Benefit }) {
   const update = useUpdateBenefit();
   const leave = useLeaveGuard(form.edited);
   const { control } = form;
-  const hint = t("points.editor.blankHint");
 
   const save = form.submit(async (values) => {
     const body = await bodyOf(values);
@@ -65,6 +65,7 @@ function BenefitEditor({ benefit }: { benefit?: Benefit }) {
     if (benefit)
       await update.run({ params: { id: benefit.id }, body: changesOf(await bodyOf(benefitForm.parse(opened)), body) });
     else await create.run({ body });
+    showToast(t("common.saved"));
     leave();
   });
 
@@ -86,19 +87,29 @@ function BenefitEditor({ benefit }: { benefit?: Benefit }) {
           control={control}
           name={name}
           label={t(`points.editor.${name}`)}
-          hint={hint}
+          hint={t("points.editor.blankHint")}
           inputMode="numeric"
         />
       ))}
-      <FormDate control={control} name="startsAt" label={t("points.editor.startsAt")} hint={hint} />
-      <FormDate control={control} name="endsAt" label={t("points.editor.endsAt")} hint={hint} />
+      <FormDate
+        control={control}
+        name="startsAt"
+        label={t("points.editor.startsAt")}
+        hint={t("points.editor.startHint")}
+      />
+      <FormDate control={control} name="endsAt" label={t("points.editor.endsAt")} hint={t("points.editor.endHint")} />
       <FormText control={control} name="codeValidDays" label={t("points.editor.codeValidDays")} inputMode="numeric" />
       <Controller
         control={control}
         name="partner"
         render={({ field }) => <PartnerField value={field.value} onChange={field.onChange} />}
       />
-      <FormSwitch control={control} name="active" label={t("points.editor.active")} />
+      <FormSwitch
+        control={control}
+        name="active"
+        label={t("points.editor.active")}
+        hint={t("points.editor.activeHint")}
+      />
     </FormScreen>
   );
 }

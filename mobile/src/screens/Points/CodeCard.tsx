@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
+import { Row } from "../../components/Layout";
 import { communityDate, formatDate, formatDateTime } from "../../format/dates";
 import { space } from "../../theme/metrics";
 
@@ -27,9 +28,10 @@ export function CodeCard({
   const { t } = useTranslation();
   const { code, benefit, validUntil, usedAt } = redemption;
   const status = statusOf(redemption);
+  const usable = status === "issued";
   const when = usedAt
     ? t("points.code.usedOn", { date: formatDateTime(usedAt) })
-    : t(status === "issued" ? "points.code.showBy" : "points.code.lastDay", { date: formatDate(validUntil) });
+    : t(usable ? "points.code.showBy" : "points.code.lastDay", { date: formatDate(validUntil) });
   return (
     <Card onPress={onPress} style={styles.card}>
       <CodeStatusBadge status={status} />
@@ -37,7 +39,13 @@ export function CodeCard({
         {benefit.title}
       </AppText>
       {children}
-      <AppText role="none" variant="title" color={status === "issued" ? "text" : "quiet"} centered style={styles.code}>
+      <AppText
+        role="none"
+        variant="title"
+        color={usable ? "text" : "quiet"}
+        centered
+        style={[styles.code, !usable && styles.spent]}
+      >
         {code}
       </AppText>
       {status !== "cancelled" && (
@@ -49,4 +57,23 @@ export function CodeCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: "center", gap: space.xs }, code: { letterSpacing: 2 } });
+/** A code that no longer works needs no room to be read out. */
+export function PastCodeCard({ redemption, onPress }: { redemption: Redemption; onPress: () => void }) {
+  return (
+    <Card onPress={onPress}>
+      <AppText variant="strong">{redemption.benefit.title}</AppText>
+      <Row spread wrap gap="xs">
+        <AppText variant="small" color="quiet">
+          {formatDate(redemption.usedAt ?? redemption.createdAt)}
+        </AppText>
+        <CodeStatusBadge status={statusOf(redemption)} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: "center", gap: space.xs },
+  code: { letterSpacing: 2 },
+  spent: { textDecorationLine: "line-through" },
+});

@@ -1,4 +1,5 @@
 import { counterInput, type CounterRedemption } from "@hub/contract/redemptions";
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isRefusal, replyOf } from "../../api/failure";
@@ -6,6 +7,7 @@ import { checkCode, useHonouredCodes, useMarkUsed } from "../../api/points.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { Fact } from "../../components/Fact";
 import { Column, Row } from "../../components/Layout";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { PagedList } from "../../components/PagedList";
@@ -17,34 +19,46 @@ import { FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 import { CodeStatusBadge } from "./CodeCard";
 
-function HeldCode({
-  redemption: { member, benefit, code, status, usedAt, validUntil },
-  photoSize,
-}: {
-  redemption: CounterRedemption;
-  photoSize: number;
-}) {
-  const { t } = useTranslation();
+function HonouredCode({ redemption: { member, benefit, usedAt } }: { redemption: CounterRedemption }) {
   return (
     <Card>
       <Row>
-        <Picture url={member.photoUrl} name={member.name} size={photoSize} round />
+        <Picture url={member.photoUrl} name={member.name} size={48} round />
         <Column grow gap="none">
-          <AppText variant="heading">{member.name}</AppText>
-          <AppText color="quiet">{member.memberNo}</AppText>
+          <AppText variant="strong">{benefit.title}</AppText>
+          <AppText variant="small" color="quiet">
+            {member.name} · {member.memberNo}
+          </AppText>
+          <AppText variant="small" color="quiet">
+            {usedAt && formatDateTime(usedAt)}
+          </AppText>
         </Column>
       </Row>
-      <AppText variant="strong">{benefit.title}</AppText>
-      <Row spread wrap gap="xs">
-        <AppText>{code}</AppText>
-        <CodeStatusBadge status={status} />
-      </Row>
-      <AppText variant="small" color="quiet">
-        {usedAt
-          ? t("points.code.usedOn", { date: formatDateTime(usedAt) })
-          : t("points.code.lastDay", { date: formatDate(validUntil) })}
-      </AppText>
     </Card>
+  );
+}
+
+function HeldCode({ redemption: { member, benefit, code, status, validUntil } }: { redemption: CounterRedemption }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card>
+        <Row>
+          <Picture url={member.photoUrl} name={member.name} size={88} round />
+          <Column grow gap="none">
+            <AppText variant="heading">{member.name}</AppText>
+            <AppText color="quiet">{member.memberNo}</AppText>
+          </Column>
+        </Row>
+      </Card>
+      <Card>
+        <AppText variant="heading">{benefit.title}</AppText>
+        <CodeStatusBadge status={status} />
+        <Fact label={t("points.counter.code")} value={code} />
+        <Fact label={t("points.editor.endsAt")} value={formatDate(validUntil)} />
+        {!!benefit.description && <AppText color="quiet">{benefit.description}</AppText>}
+      </Card>
+    </>
   );
 }
 
@@ -78,6 +92,7 @@ function CodeEntry({ onFound }: { onFound: (redemption: CounterRedemption) => vo
         <ErrorNotice error={form.failure} />
       )}
       <Button writes label={t("points.counter.check")} busy={form.busy} onPress={check} />
+      {!!honoured.items?.length && <AppText variant="heading">{t("points.counter.honoured")}</AppText>}
     </>
   );
   return (
@@ -86,7 +101,7 @@ function CodeEntry({ onFound }: { onFound: (redemption: CounterRedemption) => vo
         pages={honoured}
         header={header}
         empty={t("points.counter.empty")}
-        renderItem={(redemption) => <HeldCode redemption={redemption} photoSize={48} />}
+        renderItem={(redemption) => <HonouredCode redemption={redemption} />}
       />
     </Screen>
   );
@@ -99,6 +114,8 @@ function FoundCode({ found, onNext }: { found: CounterRedemption; onNext: () => 
   const [markedHere, setMarkedHere] = useState(false);
   const { code, status, usedAt } = redemption;
   const usable = status === "issued";
+  // Back leads to the next code, and not out of the counter.
+  usePreventRemove(true, onNext);
 
   async function mark() {
     setRedemption(await markUsed.run({ body: { code } }));
@@ -126,10 +143,12 @@ function FoundCode({ found, onNext }: { found: CounterRedemption; onNext: () => 
   const refusal = usedAt ? t("points.counter.alreadyUsed", { date: formatDateTime(usedAt) }) : t("points.counter.dead");
   return (
     <Screen title={t("points.counter.title")} footer={footer}>
-      {!usable && (
+      {usable ? (
+        <Notice text={t("points.counter.valid")} />
+      ) : (
         <Notice tone={markedHere ? "good" : "danger"} text={markedHere ? t("points.counter.done") : refusal} />
       )}
-      <HeldCode redemption={redemption} photoSize={96} />
+      <HeldCode redemption={redemption} />
     </Screen>
   );
 }

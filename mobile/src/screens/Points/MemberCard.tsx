@@ -7,6 +7,7 @@ import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
 import { formatDate } from "../../format/dates";
 import { formatCity } from "../../format/places";
+import { counted } from "../../format/points";
 import { useAppNavigation } from "../../navigation/hooks";
 
 export function MemberCard({ member, onPress }: { member: ManagedMember; onPress?: () => void }) {
@@ -25,7 +26,7 @@ export function MemberCard({ member, onPress }: { member: ManagedMember; onPress
         </Column>
       </Row>
       <Row wrap gap="xs">
-        <Badge label={t("points.amount", { count: points })} />
+        <Badge label={t("points.amount", counted(points))} />
         {card.status === "active" ? (
           <Badge tone="good" label={t("card.validUntil", { date })} />
         ) : (

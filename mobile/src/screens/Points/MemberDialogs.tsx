@@ -9,13 +9,16 @@ import {
 import { MAX_POINTS } from "@hub/contract/points";
 import dayjs from "dayjs";
 import { useState, type PropsWithChildren } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { countExpiringCards, useAdjustPoints, useExtendCards, useSetCardValidity } from "../../api/points-admin.api";
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { communityDate, formatDate } from "../../format/dates";
+import { counted } from "../../format/points";
 import { FormChoice, FormDate, FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 import { showToast } from "../../store/toast.store";
@@ -56,7 +59,9 @@ export function AdjustPointsDialog({ member, onClose }: Props) {
   const form = useSchemaForm(adjustmentForm, { direction: "give", delta: "", note: "" });
   const adjust = useAdjustPoints();
   const save = form.submit(async ({ direction, delta, note }) => {
-    await adjust.run({ params: { id: member.id }, body: { delta: direction === "give" ? delta : -delta, note } });
+    const body = { delta: direction === "give" ? delta : -delta, note };
+    const { balance } = await adjust.run({ params: { id: member.id }, body });
+    showToast(t("points.members.adjusted", counted(balance)));
     onClose();
   });
   return (
@@ -65,6 +70,7 @@ export function AdjustPointsDialog({ member, onClose }: Props) {
         control={form.control}
         name="direction"
         label={member.name}
+        hint={t("points.members.holds", counted(member.points))}
         options={DIRECTIONS.map((value) => ({ value, label: t(`points.members.${value}`) }))}
       />
       <FormText control={form.control} name="delta" label={t("points.members.points")} inputMode="numeric" />
@@ -92,32 +98,38 @@ export function ExtendCardDialog({ member, onClose }: Props) {
   const setValidity = useSetCardValidity();
   const save = form.submit(async (body) => {
     await setValidity.run({ params: { id: member.id }, body });
+    showToast(t("points.cards.extended", counted(1)));
     onClose();
   });
   return (
     <FormDialog title={t("points.cards.extend")} form={form} onSave={save} onClose={onClose}>
+      <AppText>{t("points.cards.endsNow", { name: member.name, date: formatDate(member.card.validUntil) })}</AppText>
       <FormDate control={form.control} name="validUntil" label={t("points.cards.validUntil")} />
     </FormDialog>
   );
 }
 
-/** The first save counts the cards, and the second, on the same dates, extends them. */
+/** The first press counts the cards, and the second, on the same dates, extends them. */
 export function ExtendCardsDialog({ onClose }: Pick<Props, "onClose">) {
   const { t } = useTranslation();
   const form = useSchemaForm(cardsExtension, { expiringBefore: "", validUntil: "" });
+  const typed = useWatch({ control: form.control });
   const extend = useExtendCards();
-  const [preview, setPreview] = useState<CardsExtension & { count: number }>();
+  const [lastCount, setLastCount] = useState<CardsExtension & { count: number }>();
+  const preview =
+    lastCount?.expiringBefore === typed.expiringBefore && lastCount?.validUntil === typed.validUntil && lastCount;
+  const count = preview ? preview.count : 0;
+
   const save = form.submit(async (body) => {
-    if (preview?.expiringBefore !== body.expiringBefore || preview.validUntil !== body.validUntil)
-      return setPreview({ ...body, ...(await countExpiringCards(body.expiringBefore)) });
-    showToast(t("points.cards.extended", { cards: (await extend.run({ body })).extended }));
+    if (count === 0) return setLastCount({ ...body, ...(await countExpiringCards(body.expiringBefore)) });
+    showToast(t("points.cards.extended", counted((await extend.run({ body })).extended)));
     onClose();
   });
   return (
     <FormDialog
       title={t("points.cards.extendMany")}
       form={form}
-      saveLabel={preview ? undefined : t("common.continue")}
+      saveLabel={count > 0 ? t("points.cards.extendThese", counted(count)) : t("points.cards.count")}
       onSave={save}
       onClose={onClose}
     >
@@ -126,7 +138,11 @@ export function ExtendCardsDialog({ onClose }: Pick<Props, "onClose">) {
       {preview && (
         <Notice
           tone="waiting"
-          text={t("points.cards.manyEffect", { cards: preview.count, date: formatDate(preview.validUntil) })}
+          text={
+            count > 0
+              ? t("points.cards.manyEffect", { ...counted(count), date: formatDate(preview.validUntil) })
+              : t("points.cards.noneExpiring")
+          }
         />
       )}
     </FormDialog>

@@ -1,4 +1,5 @@
 import type { MemberRecord } from "@hub/contract/member-admin";
+import type { PointEntry } from "@hub/contract/points";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeclineRenewal, useMemberLedger, useMemberRecord, useSetRole } from "../../api/points-admin.api";
@@ -6,14 +7,16 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import { PagedList } from "../../components/PagedList";
+import { PagedList, type Pages } from "../../components/PagedList";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
+import { formatPoints } from "../../format/points";
 import { useParams } from "../../navigation/hooks";
 import { askReason, confirm } from "../../store/dialog.store";
+import { showToast } from "../../store/toast.store";
 import { MoveAccountButton } from "../Account/MoveAccountButton";
 import { SuspendMemberButton } from "../Moderation/SuspendMemberButton";
-import { EntryCard } from "./EntryCard";
+import { byDay, LedgerDayCard } from "./LedgerDayCard";
 import { MemberCard } from "./MemberCard";
 import { AdjustPointsDialog, ExtendCardDialog } from "./MemberDialogs";
 
@@ -51,21 +54,22 @@ function DeclineButton({ id }: { id: string }) {
       confirmLabel: label,
       destructive: true,
     });
-    if (reason) decline.fire({ params: { id }, body: { reason } });
+    if (reason) decline.fire({ params: { id }, body: { reason } }, () => showToast(t("points.cards.declined")));
   }
 
   return <Button writes kind="danger" label={label} busy={decline.busy} onPress={ask} />;
 }
 
-function MemberPage({ member }: { member: MemberRecord }) {
+function MemberPage({ member, ledger }: { member: MemberRecord; ledger: Pages<PointEntry> }) {
   const { t } = useTranslation();
-  const ledger = useMemberLedger(member.id);
   const [dialog, setDialog] = useState<"points" | "card">();
   const close = () => setDialog(undefined);
   const header = (
     <>
       <MemberCard member={member} />
-      {member.pointsOwed > 0 && <Notice tone="waiting" text={t("points.owed", { points: member.pointsOwed })} />}
+      {member.pointsOwed > 0 && (
+        <Notice tone="waiting" text={t("points.owed", { points: formatPoints(member.pointsOwed) })} />
+      )}
       <Row wrap gap="sm">
         <Button writes grow label={t("points.members.adjust")} onPress={() => setDialog("points")} />
         <Button writes grow label={t("points.cards.extend")} onPress={() => setDialog("card")} />
@@ -74,16 +78,16 @@ function MemberPage({ member }: { member: MemberRecord }) {
       <RoleButton member={member} />
       <MoveAccountButton memberId={member.id} />
       <SuspendMemberButton memberId={member.id} suspended={member.suspended} />
-      <AppText variant="heading">{t("points.sections.history")}</AppText>
+      <AppText variant="heading">{t("points.members.history")}</AppText>
     </>
   );
   return (
     <Screen list title={t("points.members.one")}>
       <PagedList
-        pages={ledger}
+        pages={{ ...ledger, items: byDay(ledger.items) }}
         header={header}
         empty={t("points.history.empty")}
-        renderItem={(entry) => <EntryCard entry={entry} />}
+        renderItem={(day) => <LedgerDayCard day={day} />}
       />
       {dialog === "points" && <AdjustPointsDialog member={member} onClose={close} />}
       {dialog === "card" && <ExtendCardDialog member={member} onClose={close} />}
@@ -93,10 +97,12 @@ function MemberPage({ member }: { member: MemberRecord }) {
 
 export default function MemberScreen() {
   const { t } = useTranslation();
-  const member = useMemberRecord(useParams<"AdminMember">().id);
+  const { id } = useParams<"AdminMember">();
+  const member = useMemberRecord(id);
+  const ledger = useMemberLedger(id);
   return (
     <QueryScreen title={t("points.members.one")} query={member}>
-      {(record) => <MemberPage member={record} />}
+      {(record) => <MemberPage member={record} ledger={ledger} />}
     </QueryScreen>
   );
 }

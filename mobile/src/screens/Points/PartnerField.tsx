@@ -1,13 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import XMarkIcon from "react-native-heroicons/outline/XMarkIcon";
 import { useStoreSearch } from "../../api/stores.api";
-import { Button } from "../../components/Button";
+import { AppText } from "../../components/AppText";
+import { Button, IconButton } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { Field } from "../../components/Field";
+import { Column, Row } from "../../components/Layout";
 import { MenuRow } from "../../components/MenuRow";
-import { QueryState } from "../../components/QueryState";
+import { Empty, QueryState } from "../../components/QueryState";
 import { SearchField } from "../../components/SearchField";
 import { formatCity } from "../../format/places";
+import { StoreBadge } from "../Stores/StatusBadges";
 
 const STORES_SUGGESTED = 6;
 
@@ -25,11 +29,20 @@ function StoreSearch({ onPick }: { onPick: (store: Partner) => void }) {
       <SearchField label={t("points.editor.findStore")} onSearch={setQ} />
       <QueryState query={stores}>
         {() =>
-          stores.items
-            ?.slice(0, STORES_SUGGESTED)
-            .map(({ id, name, city }) => (
-              <MenuRow key={id} label={`${name}, ${formatCity(city)}`} onPress={() => onPick({ id, name })} />
-            ))
+          stores.items?.length ? (
+            <Column gap="none">
+              {stores.items.slice(0, STORES_SUGGESTED).map(({ id, name, city, status }) => (
+                <MenuRow
+                  key={id}
+                  label={`${name}, ${formatCity(city)}`}
+                  trailing={status !== "active" && <StoreBadge status={status} />}
+                  onPress={() => onPick({ id, name })}
+                />
+              ))}
+            </Column>
+          ) : (
+            <Empty text={t("points.editor.noStoreFound")} />
+          )
         }
       </QueryState>
     </>
@@ -46,18 +59,25 @@ export function PartnerField({
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
 
-  function pick(store: Partner | null) {
+  function pick(store: Partner) {
     setOpen(false);
     onChange(store);
   }
 
   return (
     <Field label={t("points.editor.partner")} hint={t("points.editor.partnerHint")}>
-      <Button kind="secondary" label={value?.name ?? t("points.editor.noPartner")} onPress={() => setOpen(true)} />
+      {value ? (
+        <Row spread gap="sm">
+          <AppText>{value.name}</AppText>
+          <IconButton icon={XMarkIcon} label={t("points.editor.removePartner")} onPress={() => onChange(null)} />
+        </Row>
+      ) : (
+        <Button kind="secondary" label={t("points.editor.choosePartner")} onPress={() => setOpen(true)} />
+      )}
       {open && (
-        <Dialog title={t("points.editor.partner")} onClose={() => setOpen(false)}>
+        <Dialog title={t("points.editor.choosePartner")} onClose={() => setOpen(false)}>
           <StoreSearch onPick={pick} />
-          <Button kind="plain" label={t("points.editor.noPartner")} onPress={() => pick(null)} />
+          <Button kind="plain" label={t("common.cancel")} onPress={() => setOpen(false)} />
         </Dialog>
       )}
     </Field>

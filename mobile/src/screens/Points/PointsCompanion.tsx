@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { useMe } from "../../api/members.api";
 import { claimDailyOpen, useUnusedCodes } from "../../api/points.api";
 import { refresh } from "../../api/query-client";
+import { counted } from "../../format/points";
 import { useConnected } from "../../store/connection.store";
 import { showToast } from "../../store/toast.store";
 
@@ -26,7 +27,7 @@ export function PointsCompanion() {
     const points = (balance ?? 0) - (seenBalance.current ?? Infinity);
     seenBalance.current = balance;
     if (points <= 0) return;
-    showToast(t("points.gained", { points }));
+    showToast(t("points.gained", counted(points)));
     void refresh("/me/points", "/benefits");
   }, [balance]);
 

@@ -11,6 +11,7 @@ import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { communityDate, formatDateTime, formatMonth } from "../../format/dates";
+import { counted, formatPoints } from "../../format/points";
 import { useAppNavigation } from "../../navigation/hooks";
 
 const FIGURES = ["issued", "redeemed", "refunded", "removed"] as const;
@@ -24,9 +25,9 @@ function CheckResult({ check: { checkedAt, membersChecked, mismatchCount, mismat
         {formatDateTime(checkedAt)}
       </AppText>
       {mismatchCount === 0 ? (
-        <Notice tone="good" text={t("points.report.sound", { members: membersChecked })} />
+        <Notice tone="good" text={t("points.report.sound", counted(membersChecked))} />
       ) : (
-        <Notice tone="danger" text={t("points.report.unsound", { members: mismatchCount })} />
+        <Notice tone="danger" text={t("points.report.unsound", counted(mismatchCount))} />
       )}
       {mismatches.map(({ id, ...figures }) => (
         <MenuRow
@@ -45,7 +46,7 @@ function MonthCard({ totals }: { totals: PointsMonth }) {
     <Card>
       <AppText variant="strong">{formatMonth(totals.month)}</AppText>
       {FIGURES.map((figure) => (
-        <Fact key={figure} label={t(`points.report.${figure}`)} value={String(totals[figure])} />
+        <Fact key={figure} label={t(`points.report.${figure}`)} value={formatPoints(totals[figure])} />
       ))}
     </Card>
   );
@@ -75,12 +76,16 @@ export default function PointsReportScreen() {
               <BarChart
                 key={figure}
                 title={t(`points.report.${figure}`)}
+                format={formatPoints}
                 bars={months.map((totals) => ({ label: formatMonth(totals.month), value: totals[figure] }))}
               />
             ))
           }
         </QueryState>
       </Card>
+      {activeMonths?.reverse().map((totals) => (
+        <MonthCard key={totals.month} totals={totals} />
+      ))}
       <Card>
         <AppText variant="heading">{t("points.report.integrity")}</AppText>
         <QueryState query={lastCheck}>
@@ -94,9 +99,6 @@ export default function PointsReportScreen() {
           onPress={() => check.fire({})}
         />
       </Card>
-      {activeMonths?.reverse().map((totals) => (
-        <MonthCard key={totals.month} totals={totals} />
-      ))}
     </Screen>
   );
 }

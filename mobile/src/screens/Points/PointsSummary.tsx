@@ -13,7 +13,8 @@ import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Tappable } from "../../components/Tappable";
-import { formatChange } from "../../format/points";
+import { formatChange, formatPoints } from "../../format/points";
+import { useAppNavigation } from "../../navigation/hooks";
 import { space } from "../../theme/metrics";
 
 const AWARD_REASONS = Object.keys(AWARDS) as AwardReason[];
@@ -39,6 +40,13 @@ function Progress({ reason, done }: { reason: "post" | "comment"; done: number }
 
 function HowToEarn({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  function writePost() {
+    onClose();
+    navigation.navigate("NewPost");
+  }
+
   return (
     <Dialog title={t("points.earning.title")} onClose={onClose}>
       {AWARD_REASONS.map((reason) => (
@@ -47,7 +55,8 @@ function HowToEarn({ onClose }: { onClose: () => void }) {
         </Line>
       ))}
       <AppText color="quiet">{t("points.earning.limits")}</AppText>
-      <Button kind="secondary" label={t("common.close")} onPress={onClose} />
+      <Button label={t("points.earning.writePost")} onPress={writePost} />
+      <Button kind="plain" label={t("common.close")} onPress={onClose} />
     </Dialog>
   );
 }
@@ -62,7 +71,7 @@ export function PointsSummary() {
       <Card look="coral" style={styles.tight}>
         <AppText variant="small">{t("points.balance")}</AppText>
         <AppText variant="figure" testID="balance">
-          {balance}
+          {balance !== undefined && formatPoints(balance)}
         </AppText>
         <AppText variant="small">{t("points.meaning")}</AppText>
       </Card>
@@ -79,18 +88,15 @@ export function PointsSummary() {
           {({ opened, joinedToday, posts, comments, owed }) => (
             <Column gap="sm">
               <Line label={t("points.today.opened")}>
-                {joinedToday ? (
-                  <Badge label={t("points.today.fromTomorrow")} />
+                {opened ? (
+                  <Badge tone="good" label={formatChange(AWARDS.daily_open.points)} />
                 ) : (
-                  <Badge
-                    tone={opened ? "good" : "neutral"}
-                    label={formatChange(opened ? AWARDS.daily_open.points : 0)}
-                  />
+                  <Badge label={joinedToday ? t("points.today.fromTomorrow") : formatChange(0)} />
                 )}
               </Line>
               <Progress reason="post" done={posts} />
               <Progress reason="comment" done={comments} />
-              {owed > 0 && <Notice tone="waiting" text={t("points.owed", { points: owed })} />}
+              {owed > 0 && <Notice tone="waiting" text={t("points.owed", { points: formatPoints(owed) })} />}
             </Column>
           )}
         </QueryState>
