@@ -12,11 +12,23 @@ test("acceptance check 8: both phones show after an accepted interest, and not b
   );
   const b = await openApp(await candidate(hub, admin), "matrimonial");
 
+  await candidate(hub, admin, { occupation: "Surgeon", dob: "1960-01-01" });
+  async function filterAges(chip, ages) {
+    await press(a, chip);
+    await fill(a, ages);
+    await press(a, "Show profiles");
+  }
+  await filterAges("Any age", { "From age": "60" });
+  await expect(a.getByRole("button", { name: /Surgeon|Auditor/ })).toHaveText([/Surgeon/]);
+  await filterAges("Age 60 and over", { "From age": "59", "To age": "21" });
+  await expect(shown(a, "Age 21 to 59")).toBeVisible();
+  await expect(a.getByRole("button", { name: /Surgeon|Auditor/ })).toHaveText([/Auditor/]);
+
   await press(a, /Auditor/);
   await press(a, "Send interest");
   await answer(a, "Send interest");
   await expect(shown(a, "We will tell you when they answer")).toBeVisible();
-  await choose(b, "Received");
+  await choose(b, "Received (1)");
   await press(b, /Engineer/);
   await expect(shown(b, "They have sent you an interest")).toBeVisible();
   for (const page of [a, b]) await expect(page.getByText("98290")).toHaveCount(0);
@@ -33,7 +45,7 @@ test("acceptance check 8: both phones show after an accepted interest, and not b
 
   await press(a, "Block");
   await answer(a, "Block");
-  await expect(shown(a, "No profiles yet")).toBeVisible();
+  await expect(shown(a, "No profile fits")).toBeVisible();
 });
 
 test("acceptance check 9: age 17 is refused, and an adult's profile goes to an admin", async ({ hub, openApp }) => {

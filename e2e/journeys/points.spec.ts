@@ -1,7 +1,7 @@
 import { ok } from "../../backend/tests/support/api";
 import { addBenefit, setBalance } from "../../backend/tests/support/points";
 import { openPaidStore } from "../../backend/tests/support/stores";
-import { choose, expect, fill, press, shown, test } from "../support/fixtures";
+import { choose, expect, fill, fillDate, press, shown, test } from "../support/fixtures";
 
 const CODE = /^\w{4}-\w{4}$/;
 
@@ -34,6 +34,36 @@ test("acceptance check 10: 40 points cannot buy a benefit of 60, and 60 give a c
   await expect(page.getByRole("img", { name: `QR code of ${code}` })).toBeVisible();
 });
 
+test("neither a double tap nor a retry after a lost reply spends twice", async ({ hub, openApp }) => {
+  const admin = await hub.admin();
+  const member = await setBalance(admin, await hub.join(), 200);
+  await addBenefit(admin);
+  const codes = async () => (await ok(member.get("/redemptions"))).items.map(({ code }) => code);
+  const page = await openApp(member, "points");
+
+  await press(page, "Redeem Samayik book");
+  // Both taps come before the button can be drawn as busy.
+  await page.getByRole("button", { name: "Get my code" }).evaluate((button) => [button.click(), button.click()]);
+  const first = await shown(page, CODE).innerText();
+  expect([await member.points(), await codes()]).toEqual([140, [first]]);
+
+  await press(page, "Back");
+  await page.route("**/redemptions", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, "Redeem Samayik book");
+  await expect(shown(page, "You already have an unused code")).toBeVisible();
+  await press(page, "Get my code");
+  await expect(shown(page, "you will not pay twice")).toBeVisible();
+  expect(await member.points()).toBe(80);
+  await press(page, "Try again");
+  const second = await shown(page, CODE).innerText();
+  expect([await member.points(), await codes()]).toEqual([80, [second, first]]);
+
+  await press(page, "Cancel this code");
+  await page.getByRole("dialog").getByRole("button", { name: "Cancel this code" }).click();
+  await expect(shown(page, /^Cancelled$/)).toBeVisible();
+  expect(await member.points()).toBe(140);
+});
+
 test("a member earns and redeems, the partner store marks the code used, and the member sees it", async ({
   hub,
   openApp,
@@ -59,13 +89,16 @@ test("a member earns and redeems, the partner store marks the code used, and the
   await press(counter, "Next code");
   await check();
   await expect(shown(counter, /^This code was already used on /)).toBeVisible();
+  await press(counter, "Back");
+  await expect(shown(counter, "Handed over by you")).toBeVisible();
 });
 
-test("an admin renews a requested card, adjusts points, edits a benefit and reads the audit log", async ({
+test("an admin renews cards, adjusts points, ties a benefit to a store and reads the audit log", async ({
   hub,
   openApp,
 }) => {
   const [admin, member] = [await hub.admin(), await hub.join({ name: "Asha Shah" })];
+  const { owner, store } = await openPaidStore(hub);
   await ok(admin.post(`/admin/members/${member.id}/card`, { validUntil: "2020-01-01" }));
   const page = await openApp(member, "me");
   await press(page, "Request renewal");
@@ -81,14 +114,31 @@ test("an admin renews a requested card, adjusts points, edits a benefit and read
   await press(desk, "Save");
   await expect(shown(desk, "Balance 75")).toBeVisible();
 
+  await press(desk, "Back");
+  await press(desk, "Extend many cards");
+  await fillDate(desk, "Cards that expire before", "2020-01-01");
+  await fillDate(desk, "New last day", "2099-03-31");
+  await press(desk, "Count the cards");
+  await expect(shown(desk, "No card expires before that date")).toBeVisible();
+  await fillDate(desk, "Cards that expire before", "2099-01-01");
+  await press(desk, "Count the cards");
+  await press(desk, "Extend 3 cards");
+  await expect(shown(page, /^Valid until 31 Mar 2099$/)).toBeVisible();
+
   await desk.goto("admin/benefits");
   await press(desk, "Add benefit");
   await fill(desk, { Title: "Eye camp", "Cost in points": "30", "Stock left": "5" });
+  await press(desk, "Choose a store");
+  await fill(desk, { "Find a store by name": "navkar" });
+  await expect(shown(desk, "No store matches")).toBeVisible();
+  await fill(desk, { "Find a store by name": "arihant" });
+  await press(desk, "Arihant Foods, Jaipur");
   await press(desk, "Save");
   await press(desk, "Eye camp");
   await fill(desk, { "Cost in points": "35" });
   await press(desk, "Save");
   await expect(shown(desk, "35 points · 5 left")).toBeVisible();
+  expect((await ok(owner.get("/benefits"))).items).toMatchObject([{ pointsCost: 35, storeId: store.id }]);
 
   await desk.goto("admin/audit");
   await expect(shown(desk, "Adjusted points")).toBeVisible();
