@@ -31,6 +31,7 @@ export const matrimonial = {
     sect: "Sect",
     createdBy: "Profile created by",
     contactPhone: "Contact phone",
+    about: "About",
   },
   genders: {
     male: "Male",

@@ -67,7 +67,7 @@ export const points = {
     cost: "Cost",
     balanceAfter: "Points left after",
     codeReady: "Your code is in My codes",
-    anotherCode: "You already have an unused code for this. Going on gives you another.",
+    anotherCode: "You already have an unused code for this.",
     unanswered: "The server did not answer. Try again to get your code: you will not pay twice.",
     cardExpired:
       "Your membership card has expired. Your points and codes stay good, but new benefits need a renewed card.",
@@ -118,7 +118,7 @@ export const points = {
     dead: "This code no longer works. Do not hand over the benefit.",
     next: "Next code",
     empty: "The codes that you mark as used will be listed here.",
-    valid: "This code works. Check that it is this member, then mark it as used.",
+    valid: "Check the member's name and photo, then mark the code as used.",
     honoured: "Handed over by you",
   },
   renewal: {
@@ -196,6 +196,7 @@ export const points = {
     holds_other: "Has {{number}} points now.",
     adjusted_one: "The member now has {{number}} point.",
     adjusted_other: "The member now has {{number}} points.",
+    access: "Role and account",
   },
   cards: {
     title: "Card renewals",
@@ -216,6 +217,7 @@ export const points = {
     noneExpiring: "No card expires before that date. Try a later one.",
     extendThese_one: "Extend {{number}} card",
     extendThese_other: "Extend {{number}} cards",
+    manyIntro: "For a new membership year. You see how many cards it covers before anything changes.",
   },
   report: {
     title: "Points report",

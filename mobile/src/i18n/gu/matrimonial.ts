@@ -15,7 +15,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
   intro: {
     profile: {
       title: "1. પ્રોફાઇલ બનાવો",
-      text: "તમારા માટે, કે પરિવારની પુખ્ત વ્યક્તિ માટે. સભ્યોને દેખાય તે પહેલાં વહીવટકર્તા તેને મંજૂર કરે છે.",
+      text: "તમારા માટે, કે પરિવારની પુખ્ત વ્યક્તિ માટે. સભ્યોને દેખાય તે પહેલાં ઍડમિન તેને મંજૂર કરે છે.",
     },
     browse: {
       title: "2. બીજી પ્રોફાઇલ જુઓ",
@@ -35,6 +35,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
     sect: "સંપ્રદાય",
     createdBy: "પ્રોફાઇલ બનાવનાર",
     contactPhone: "સંપર્ક નંબર",
+    about: "પરિચય",
   },
   genders: {
     male: "પુરુષ",
@@ -87,7 +88,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
     title: "મારી પ્રોફાઇલ",
     create: "પ્રોફાઇલ બનાવો",
     edit: "પ્રોફાઇલ બદલો",
-    pending: "વહીવટકર્તા આ પ્રોફાઇલ જોશે. મંજૂરી પછી તમે બીજી પ્રોફાઇલ જોઈ શકશો.",
+    pending: "ઍડમિન આ પ્રોફાઇલ જોશે. મંજૂરી પછી તમે બીજી પ્રોફાઇલ જોઈ શકશો.",
     approved: "યુવકની પ્રોફાઇલ મંજૂર પ્રોફાઇલવાળી યુવતીઓને જ, અને યુવતીની યુવકોને જ દેખાય છે. નામ અને નંબર દેખાતાં નથી.",
     rejected: "પ્રોફાઇલ સુધારીને ફરી મોકલો.",
     hidden: "ફરી ન બતાવો ત્યાં સુધી આ કોઈ સભ્યને નહીં દેખાય, અને તમે પણ બીજી પ્રોફાઇલ નહીં જોઈ શકો.",
@@ -108,7 +109,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
     phoneHint: "પ્રસ્તાવ સ્વીકારાયા પછી જ સામેના પક્ષને દેખાય છે.",
     feet: "ઊંચાઈ: ફૂટ",
     inches: "ઊંચાઈ: ઇંચ",
-    photosHint: "તે ફક્ત વહીવટકર્તાઓ અને મંજૂર પ્રોફાઇલવાળા સભ્યોને દેખાય છે.",
+    photosHint: "તે ફક્ત ઍડમિન અને મંજૂર પ્રોફાઇલવાળા સભ્યોને દેખાય છે.",
   },
   send: {
     label: "પ્રસ્તાવ મોકલો",

@@ -15,7 +15,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
   intro: {
     profile: {
       title: "1. प्रोफ़ाइल बनाएँ",
-      text: "अपने लिए, या परिवार के किसी वयस्क के लिए। सदस्यों को दिखने से पहले प्रशासक इसे मंज़ूर करते हैं।",
+      text: "अपने लिए, या परिवार के किसी वयस्क के लिए। सदस्यों को दिखने से पहले एडमिन इसे मंज़ूर करते हैं।",
     },
     browse: {
       title: "2. दूसरी प्रोफ़ाइल देखें",
@@ -35,6 +35,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
     sect: "संप्रदाय",
     createdBy: "प्रोफ़ाइल किसने बनाई",
     contactPhone: "संपर्क नंबर",
+    about: "परिचय",
   },
   genders: {
     male: "पुरुष",
@@ -87,7 +88,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
     title: "मेरी प्रोफ़ाइल",
     create: "प्रोफ़ाइल बनाएँ",
     edit: "प्रोफ़ाइल बदलें",
-    pending: "प्रशासक यह प्रोफ़ाइल देखेंगे। मंज़ूरी के बाद आप दूसरी प्रोफ़ाइल देख सकेंगे।",
+    pending: "एडमिन यह प्रोफ़ाइल देखेंगे। मंज़ूरी के बाद आप दूसरी प्रोफ़ाइल देख सकेंगे।",
     approved:
       "वर की प्रोफ़ाइल केवल वधू पक्ष को, और वधू की केवल वर पक्ष को दिखती है, जिनकी अपनी प्रोफ़ाइल मंज़ूर हो। नाम और नंबर नहीं दिखते।",
     rejected: "प्रोफ़ाइल सुधारकर फिर भेजें।",
@@ -109,7 +110,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
     phoneHint: "प्रस्ताव स्वीकार होने के बाद ही दूसरे पक्ष को दिखता है।",
     feet: "कद: फ़ुट",
     inches: "कद: इंच",
-    photosHint: "ये केवल प्रशासकों और मंज़ूर प्रोफ़ाइल वाले सदस्यों को दिखती हैं।",
+    photosHint: "ये केवल एडमिन और मंज़ूर प्रोफ़ाइल वाले सदस्यों को दिखती हैं।",
   },
   send: {
     label: "प्रस्ताव भेजें",

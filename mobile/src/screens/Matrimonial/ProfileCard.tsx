@@ -43,14 +43,16 @@ export function ProfileCard({
             <UserIcon color={colors.fieldBorder} size={PHOTO_SIZE / 2} />
           </View>
         )}
-        <Column grow gap="xs">
+        <Column grow gap="none">
           <AppText variant="strong">{headlineOf(profile)}</AppText>
-          <AppText color="quiet" numberOfLines={2}>
-            {[profile.education, profile.occupation, sectName(profile.sect)].join(" · ")}
-          </AppText>
-          {children && <Row>{children}</Row>}
+          {[profile.education, profile.occupation, sectName(profile.sect)].map((line, place) => (
+            <AppText key={place} variant="small" color="quiet" numberOfLines={1}>
+              {line}
+            </AppText>
+          ))}
         </Column>
       </Row>
+      {children}
     </Card>
   );
 }

@@ -24,8 +24,13 @@ export function ProfileDetails({ profile }: { profile: MatriProfile }) {
         <Fact label={t("common.city")} value={formatCity(profile.city)} />
         <Fact label={t("matrimonial.fields.sect")} value={sectName(profile.sect)} />
         <Fact label={t("matrimonial.fields.createdBy")} value={t(`matrimonial.authors.${profile.createdBy}`)} />
-        {!!profile.about && <AppText>{profile.about}</AppText>}
       </Card>
+      {!!profile.about && (
+        <Card>
+          <AppText variant="heading">{t("matrimonial.fields.about")}</AppText>
+          <AppText>{profile.about}</AppText>
+        </Card>
+      )}
       {otherPhotos}
     </>
   );

@@ -2,6 +2,7 @@ import { COMMUNITY_PAGES } from "@hub/contract/community-pages";
 import { formatRupees } from "@hub/contract/money";
 import type { AuditLine } from "@hub/contract/points-reports";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useAuditLog } from "../../api/points-admin.api";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
@@ -12,6 +13,7 @@ import { Screen } from "../../components/Screen";
 import { formatDate, formatDateTime } from "../../format/dates";
 import { formatChange, formatPoints } from "../../format/points";
 import { en } from "../../i18n/en";
+import { space } from "../../theme/metrics";
 
 /** Each area words its own actions, and the log does not know whose an action is. */
 const keysOf = (action: string) => Object.keys(en).map((area) => `${area}.audit.${action.replaceAll(".", "_")}`);
@@ -22,7 +24,7 @@ function AuditCard({ line: { action, actorName, subject, note, data, createdAt }
   const page = COMMUNITY_PAGES.find((name) => name === data.page);
   const about = page ? t(`account.pages.${page}`) : subject;
   return (
-    <Card>
+    <Card style={styles.card}>
       <AppText variant="strong">{t(keysOf(action), { defaultValue: t("points.log.other") })}</AppText>
       {!!about && <AppText>{about}</AppText>}
       {typeof delta === "number" && <Fact label={t("points.members.points")} value={formatChange(delta)} />}
@@ -46,3 +48,5 @@ export default function AuditLogScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: space.xs } });

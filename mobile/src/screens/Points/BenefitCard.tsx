@@ -14,6 +14,7 @@ import { communityDate, formatDate } from "../../format/dates";
 import { counted, formatPoints } from "../../format/points";
 
 const WORDS_WIDTH = 160;
+const PICTURE_SIZE = 56;
 
 export const startsLater = ({ startsAt }: Benefit) => !!startsAt && communityDate(startsAt) > communityDate();
 
@@ -25,7 +26,7 @@ export function BenefitSummary({ benefit: { title, imageUrl, pointsCost, stock, 
   ];
   return (
     <Row>
-      {!!imageUrl && <Picture url={imageUrl} name={title} size={56} />}
+      {!!imageUrl && <Picture url={imageUrl} name={title} size={PICTURE_SIZE} />}
       <Column grow gap="none">
         <AppText variant="strong">{title}</AppText>
         <AppText variant="small" color="quiet">
@@ -65,9 +66,9 @@ interface Props {
 
 export function BenefitCard({ benefit, holdsCode, onOpen }: Props) {
   const { t } = useTranslation();
-  const { title, blocker } = benefit;
-  // The button moves below the words when large text leaves them too little room.
-  const flexBasis = WORDS_WIDTH * TEXT_SCALE * useWindowDimensions().fontScale;
+  const { title, imageUrl, blocker } = benefit;
+  // The button moves below the words when a picture or large text leaves them too little room.
+  const flexBasis = WORDS_WIDTH * TEXT_SCALE * useWindowDimensions().fontScale + (imageUrl ? PICTURE_SIZE : 0);
   return (
     <Card>
       <Row wrap gap="sm">
@@ -77,6 +78,7 @@ export function BenefitCard({ benefit, holdsCode, onOpen }: Props) {
         {!blocker && (
           <Button
             writes
+            grow
             label={t("points.benefit.redeem")}
             spokenLabel={t("points.benefit.redeemNamed", { title })}
             onPress={onOpen}
@@ -90,5 +92,5 @@ export function BenefitCard({ benefit, holdsCode, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
+  summary: { flexGrow: 1000, flexShrink: 1, justifyContent: "center" },
 });

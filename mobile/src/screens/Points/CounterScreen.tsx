@@ -144,7 +144,7 @@ function FoundCode({ found, onNext }: { found: CounterRedemption; onNext: () => 
   return (
     <Screen title={t("points.counter.title")} footer={footer}>
       {usable ? (
-        <Notice text={t("points.counter.valid")} />
+        <AppText>{t("points.counter.valid")}</AppText>
       ) : (
         <Notice tone={markedHere ? "good" : "danger"} text={markedHere ? t("points.counter.done") : refusal} />
       )}

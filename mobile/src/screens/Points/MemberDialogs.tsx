@@ -133,6 +133,7 @@ export function ExtendCardsDialog({ onClose }: Pick<Props, "onClose">) {
       onSave={save}
       onClose={onClose}
     >
+      <AppText color="quiet">{t("points.cards.manyIntro")}</AppText>
       <FormDate control={form.control} name="expiringBefore" label={t("points.cards.expiringBefore")} />
       <FormDate control={form.control} name="validUntil" label={t("points.cards.validUntil")} />
       {preview && (

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useDeclineRenewal, useMemberLedger, useMemberRecord, useSetRole } from "../../api/points-admin.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
 import { Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { PagedList, type Pages } from "../../components/PagedList";
@@ -57,7 +58,7 @@ function DeclineButton({ id }: { id: string }) {
     if (reason) decline.fire({ params: { id }, body: { reason } }, () => showToast(t("points.cards.declined")));
   }
 
-  return <Button writes kind="danger" label={label} busy={decline.busy} onPress={ask} />;
+  return <Button writes kind="plain" label={label} busy={decline.busy} onPress={ask} />;
 }
 
 function MemberPage({ member, ledger }: { member: MemberRecord; ledger: Pages<PointEntry> }) {
@@ -71,13 +72,22 @@ function MemberPage({ member, ledger }: { member: MemberRecord; ledger: Pages<Po
         <Notice tone="waiting" text={t("points.owed", { points: formatPoints(member.pointsOwed) })} />
       )}
       <Row wrap gap="sm">
-        <Button writes grow label={t("points.members.adjust")} onPress={() => setDialog("points")} />
-        <Button writes grow label={t("points.cards.extend")} onPress={() => setDialog("card")} />
+        <Button writes grow kind="secondary" label={t("points.members.adjust")} onPress={() => setDialog("points")} />
+        <Button
+          writes
+          grow
+          kind={member.renewalRequestedAt ? "primary" : "secondary"}
+          label={t("points.cards.extend")}
+          onPress={() => setDialog("card")}
+        />
       </Row>
       {member.renewalRequestedAt && <DeclineButton id={member.id} />}
-      <RoleButton member={member} />
-      <MoveAccountButton memberId={member.id} />
-      <SuspendMemberButton memberId={member.id} suspended={member.suspended} />
+      <Card>
+        <AppText variant="heading">{t("points.members.access")}</AppText>
+        <RoleButton member={member} />
+        <MoveAccountButton memberId={member.id} />
+        <SuspendMemberButton memberId={member.id} suspended={member.suspended} />
+      </Card>
       <AppText variant="heading">{t("points.members.history")}</AppText>
     </>
   );
