@@ -159,7 +159,14 @@ test("insights count by the community's day, and leave out the owner", async () 
 test("the public page and poster are off until switched on, and keep the owner's text as text", async () => {
   const { owner, store } = await shop(["<i>Mukhwas</i>", { name: "Unlisted", hidden: true }], { name: `"<i>A & B` });
   const paths = [`/shop/${store.id}`, `/shop/${store.id}/poster`];
-  for (const path of paths) await refused(hub.guest.get(path), 404, "NOT_FOUND");
+  async function assertClosed() {
+    for (const path of paths) {
+      const { status, headers, body } = await hub.guest.get(path, { "accept-language": "gu-IN" });
+      assert.deepEqual([status, headers.get("content-type")], [404, "text/html; charset=utf-8"]);
+      assert.match(String(body), /<h1>આ દુકાનનું પેજ ચાલુ નથી/);
+    }
+  }
+  await assertClosed();
   await ok(owner.patch(`/stores/${store.id}`, { shared: true }));
 
   const { url } = await ok(owner.get(`/stores/${store.id}/share-link`));
@@ -170,11 +177,12 @@ test("the public page and poster are off until switched on, and keep the owner's
     `og:url" content="${url}"`,
     "&lt;i&gt;Mukhwas",
     "₹120",
+    "https://wa.me/919876543210?text=Jai%20Jinendra!%20Is%20%3Ci%3EMukhwas",
   ])
     assert.ok(page.includes(part), part);
   assert.ok(poster.includes(`alt="${url}"`));
   assert.doesNotMatch(page + poster, /<i>|Unlisted/);
 
   await ok(admin.post(`/admin/stores/${store.id}/suspend`, { reason: "Complaints" }));
-  for (const path of paths) await refused(hub.guest.get(path), 404, "NOT_FOUND");
+  await assertClosed();
 });

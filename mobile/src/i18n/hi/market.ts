@@ -53,16 +53,16 @@ export const market: Translated<typeof english.market> = {
     days: "{{days}} दिन",
     totals: {
       views: "व्यू, {{days}} दिन",
-      contacts: "संपर्क टैप",
+      contacts: "संपर्क",
     },
     daily: {
       views: "हर दिन के व्यू",
-      contacts: "हर दिन के संपर्क टैप",
+      contacts: "हर दिन के संपर्क",
     },
     views_one: "{{count}} व्यू",
     views_other: "{{count}} व्यू",
-    contacts_one: "{{count}} संपर्क टैप",
-    contacts_other: "{{count}} संपर्क टैप",
+    contacts_one: "{{count}} संपर्क",
+    contacts_other: "{{count}} संपर्क",
     top: "सबसे ज़्यादा देखे गए उत्पाद",
     noTop: "इन दिनों में कोई उत्पाद नहीं खोला गया। साफ़ नाम और फ़ोटो से ग्राहक उन्हें आसानी से ढूँढ पाते हैं।",
     privacy: "इसमें ऐप के सदस्य गिने जाते हैं। आपका अपना देखना नहीं गिना जाता, और किसने देखा यह कभी दर्ज नहीं होता।",
@@ -70,7 +70,7 @@ export const market: Translated<typeof english.market> = {
   share: {
     title: "दुकान शेयर करें",
     switch: "दुकान का सार्वजनिक पेज",
-    hint: "लिंक से कोई भी, बिना साइन इन किए, आपके उत्पाद, दाम और दुकान का फ़ोन नंबर देख सकता है।",
+    hint: "लिंक से कोई भी, बिना साइन इन किए, आपके उत्पाद, कीमतें और दुकान का फ़ोन नंबर देख सकता है।",
     off: "अभी आपकी दुकान केवल सदस्य देखते हैं। लिंक और काउंटर के लिए QR पोस्टर पाने के लिए पेज चालू करें।",
     notActive: "पेज तभी खुलता है जब आपकी दुकान चालू हो।",
     noStore: "शेयर करने के लिए अभी आपकी कोई दुकान नहीं है।",
@@ -79,7 +79,7 @@ export const market: Translated<typeof english.market> = {
     copied: "लिंक कॉपी हो गया",
     open: "पेज खोलें",
     whatsApp: "WhatsApp पर भेजें",
-    message: "{{store}} के उत्पाद और दाम देखें: {{url}}",
+    message: "{{store}} के उत्पाद और कीमतें देखें: {{url}}",
     poster: "QR पोस्टर छापें",
   },
 };

@@ -6,7 +6,7 @@ import { treasury } from "./treasury";
 export const stores: Translated<typeof english.stores> = {
   ...treasury,
   myStore: "मेरी दुकान",
-  noStore: "अभी आपकी कोई दुकान नहीं है। दुकान खोलें और अपना सामान पूरे समाज को दिखाएँ।",
+  noStore: "अभी आपकी कोई दुकान नहीं है। दुकान खोलें और अपने उत्पाद पूरे समाज को दिखाएँ।",
   editDetails: "दुकान का विवरण",
   changePlan: "प्लान बदलें",
   shareStore: "दुकान शेयर करें",
@@ -21,7 +21,7 @@ export const stores: Translated<typeof english.stores> = {
   },
   plans: {
     title: "दुकान के प्लान और कीमतें",
-    intro: "सदस्य दुकान खोलकर अपना सामान बाज़ार में दिखा सकते हैं।",
+    intro: "सदस्य दुकान खोलकर अपने उत्पाद बाज़ार में दिखा सकते हैं।",
     choose: "प्लान चुनें",
     another: "दूसरा प्लान चुनें",
     continueWith: "{{plan}} के साथ आगे बढ़ें",
@@ -46,7 +46,7 @@ export const stores: Translated<typeof english.stores> = {
   form: {
     name: "दुकान का नाम",
     category: "श्रेणी",
-    description: "परिचय",
+    description: "विवरण",
     descriptionHint: "आप क्या बेचते हैं, दुकान का समय, और घर पहुँच सेवा है या नहीं।",
     phoneHint: "ग्राहक कॉल या WhatsApp करने के लिए यह नंबर देखेंगे।",
     website: "वेबसाइट (वैकल्पिक)",
@@ -112,7 +112,7 @@ export const stores: Translated<typeof english.stores> = {
       in_review: "पुष्टि बाकी",
       succeeded: "भुगतान हुआ",
       failed: "पूरा नहीं हुआ",
-      reversed: "रद्द",
+      reversed: "निरस्त",
     },
     methods: {
       test: "परीक्षण भुगतान",
@@ -128,7 +128,7 @@ export const stores: Translated<typeof english.stores> = {
       outranked: "इस संदर्भ संख्या की पुष्टि किसी दूसरे भुगतान के लिए हुई है।",
       owner_deleted: "पुष्टि से पहले मालिक ने अपना खाता हटा दिया।",
     },
-    reversedBecause: "यह भुगतान और इसकी रसीद रद्द कर दी गई है। कारण: {{message}}",
+    reversedBecause: "यह भुगतान और इसकी रसीद निरस्त कर दी गई है। कारण: {{message}}",
     waiting: "कोषाध्यक्ष आपकी संदर्भ संख्या बैंक स्टेटमेंट से मिलाएँगे। आप यह स्क्रीन छोड़ सकते हैं: पुष्टि होने पर हम आपको बताएँगे।",
     thanks: "भुगतान मिल गया, धन्यवाद। इससे आपको {{points}} पुण्य पॉइंट मिले।",
     dontPayTwice: "अगर पैसे आपके खाते से कट चुके हैं तो दोबारा न भेजें। फिर से कोशिश करें और केवल सही संदर्भ संख्या लिखें।",
@@ -144,7 +144,7 @@ export const stores: Translated<typeof english.stores> = {
   events: {
     succeeded: "{{amount}} मिल गए। आपकी दुकान का भुगतान {{date}} तक का है।",
     failed: "आपके {{amount}} के भुगतान की पुष्टि नहीं हो सकी।",
-    reversed: "आपका {{amount}} का भुगतान रद्द किया गया।",
+    reversed: "आपका {{amount}} का भुगतान निरस्त किया गया।",
     expiring: "आपकी दुकान का प्लान {{date}} तक है। बाज़ार में बने रहने के लिए नवीनीकरण करें।",
     productsHidden_one: "प्लान की सीमा के कारण {{count}} उत्पाद छिपाया गया। क्या दिखाना है, यह आप चुन सकते हैं।",
     productsHidden_other: "प्लान की सीमा के कारण {{count}} उत्पाद छिपाए गए। क्या दिखाना है, यह आप चुन सकते हैं।",
@@ -161,9 +161,9 @@ export const storesErrors: Record<keyof typeof contract.storesErrors, string> = 
   STORE_OWNER_DELETED: "इस दुकान के मालिक ने अपना खाता हटा दिया है, इसलिए इसका भुगतान नहीं हो सकता।",
   PLAN_RETIRED: "यह प्लान अब उपलब्ध नहीं है। दूसरा चुनें।",
   PAYMENTS_NOT_SET_UP: "समाज ने अभी अपना UPI खाता नहीं जोड़ा है। कृपया कार्यालय से संपर्क करें।",
-  PAYMENT_IN_REVIEW: "एक दूसरे भुगतान की पुष्टि बाकी है। पहले उसका पुष्ट या अस्वीकार होना ज़रूरी है।",
+  PAYMENT_IN_REVIEW: "एक दूसरे भुगतान की पुष्टि बाकी है। पहले उसकी पुष्टि करनी या उसे अस्वीकार करना होगा।",
   PAYMENT_CLOSED: "यह भुगतान पहले ही बंद हो चुका है।",
-  PAYMENT_NOT_SUCCEEDED: "केवल पुष्ट भुगतान ही रद्द किया जा सकता है।",
+  PAYMENT_NOT_SUCCEEDED: "जिस भुगतान की पुष्टि हो चुकी है, केवल वही निरस्त किया जा सकता है।",
   REFERENCE_USED: "यह संदर्भ संख्या किसी दूसरे भुगतान की है। संख्या जाँच लें।",
   AMOUNT_MISMATCH: "यह राशि इस भुगतान की राशि से अलग है।",
 };
