@@ -37,7 +37,7 @@ test("acceptance check 10: 40 points cannot buy a benefit of 60, and 60 give a c
 test("neither a double tap nor a retry after a lost reply spends twice", async ({ hub, openApp }) => {
   const admin = await hub.admin();
   const member = await setBalance(admin, await hub.join(), 200);
-  await addBenefit(admin);
+  const benefit = await addBenefit(admin);
   const codes = async () => (await ok(member.get("/redemptions"))).items.map(({ code }) => code);
   const page = await openApp(member, "points");
 
@@ -54,6 +54,9 @@ test("neither a double tap nor a retry after a lost reply spends twice", async (
   await press(page, "Get my code");
   await expect(shown(page, "you will not pay twice")).toBeVisible();
   expect(await member.points()).toBe(80);
+  // Neither a new cost nor too few points for it may turn the retry into another purchase.
+  await ok(admin.patch(`/admin/benefits/${benefit.id}`, { pointsCost: 90 }));
+  await expect(shown(page, "10 more to go")).toBeVisible();
   await press(page, "Try again");
   const second = await shown(page, CODE).innerText();
   expect([await member.points(), await codes()]).toEqual([80, [second, first]]);

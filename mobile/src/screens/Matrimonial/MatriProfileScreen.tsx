@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { replyOf } from "../../api/failure";
 import { useMatriProfile } from "../../api/matrimonial.api";
 import { useBlock, useReport } from "../../api/moderation.api";
 import { Button } from "../../components/Button";
@@ -7,6 +8,7 @@ import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
 import { useGoBack, useParams } from "../../navigation/hooks";
 import { InterestActions } from "./InterestActions";
+import { OwnProfilePage } from "./OwnMatriProfileScreen";
 import { ProfileDetails } from "./ProfileDetails";
 import { headlineOf } from "./profile-words";
 
@@ -16,8 +18,10 @@ export default function MatriProfileScreen() {
   const goBack = useGoBack();
   const block = useBlock();
   const report = useReport();
+  const query = useMatriProfile(id);
+  if (replyOf(query.error)?.error === "FORBIDDEN") return <OwnProfilePage title={t("matrimonial.title")} />;
   return (
-    <QueryScreen title={t("matrimonial.title")} query={useMatriProfile(id)}>
+    <QueryScreen title={t("matrimonial.title")} query={query}>
       {(profile) => (
         <Screen title={headlineOf(profile)} footer={<InterestActions profile={profile} />}>
           <ProfileDetails profile={profile} />

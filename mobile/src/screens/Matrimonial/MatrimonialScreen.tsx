@@ -8,7 +8,7 @@ import { Screen } from "../../components/Screen";
 import { useAppNavigation } from "../../navigation/hooks";
 import { BrowseList } from "./BrowseList";
 import { InterestList } from "./InterestList";
-import OwnMatriProfileScreen from "./OwnMatriProfileScreen";
+import { OwnProfilePage } from "./OwnMatriProfileScreen";
 
 const SECTIONS = ["browse", ...INTEREST_DIRECTIONS] as const;
 
@@ -46,5 +46,10 @@ function Profiles() {
 }
 
 export default function MatrimonialScreen() {
-  return useOwnMatriProfile().data?.status === "approved" ? <Profiles /> : <OwnMatriProfileScreen />;
+  const { t } = useTranslation();
+  return useOwnMatriProfile().data?.status === "approved" ? (
+    <Profiles />
+  ) : (
+    <OwnProfilePage title={t("matrimonial.title")} />
+  );
 }

@@ -71,7 +71,8 @@ function OwnProfile({ profile }: { profile: OwnMatriProfile }) {
   );
 }
 
-export default function OwnMatriProfileScreen() {
+/** Also stands in for the screens that need an approved profile, since it says how to get one. */
+export function OwnProfilePage({ title }: { title: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const own = useOwnMatriProfile();
@@ -87,13 +88,15 @@ export default function OwnMatriProfileScreen() {
     />
   );
   return (
-    <Screen
-      title={t(own.data ? "matrimonial.own.title" : "matrimonial.title")}
-      footer={own.data !== undefined && footer}
-    >
+    <Screen title={title} footer={own.data !== undefined && footer}>
       <QueryState query={own}>
         {(profile) => (profile ? <OwnProfile profile={profile} /> : <Introduction />)}
       </QueryState>
     </Screen>
   );
+}
+
+export default function OwnMatriProfileScreen() {
+  const { t } = useTranslation();
+  return <OwnProfilePage title={t("matrimonial.own.title")} />;
 }

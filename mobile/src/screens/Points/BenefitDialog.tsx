@@ -1,4 +1,5 @@
 import type { OfferedBenefit } from "@hub/contract/benefits";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/failure";
 import { useMe } from "../../api/members.api";
@@ -13,10 +14,9 @@ import { formatDate } from "../../format/dates";
 import { counted, formatPoints } from "../../format/points";
 import { Obstacle } from "./BenefitCard";
 
-function Terms({ benefit, spending }: { benefit: OfferedBenefit; spending: boolean }) {
+function Terms({ benefit, balance = 0 }: { benefit: OfferedBenefit; balance?: number }) {
   const { t } = useTranslation();
-  const balance = useMe().data?.points;
-  const { pointsCost, storeName, perMemberLimit, endsAt, codeValidDays } = benefit;
+  const { blocker, pointsCost, storeName, perMemberLimit, endsAt, codeValidDays } = benefit;
   const smallPrint = [
     storeName && t("points.benefit.collectAt", { store: storeName }),
     endsAt && t("points.benefit.until", { date: formatDate(endsAt) }),
@@ -31,7 +31,7 @@ function Terms({ benefit, spending }: { benefit: OfferedBenefit; spending: boole
           label={t("points.benefit.cost")}
           value={pointsCost === 0 ? t("points.benefit.free") : t("points.amount", counted(pointsCost))}
         />
-        {spending && pointsCost > 0 && balance !== undefined && balance >= pointsCost && (
+        {!blocker && pointsCost > 0 && balance >= pointsCost && (
           <Fact label={t("points.benefit.balanceAfter")} value={formatPoints(balance - pointsCost)} />
         )}
       </Column>
@@ -46,33 +46,36 @@ interface Props {
   benefit: OfferedBenefit;
   holdsCode: boolean;
   attempt: { busy: boolean; error: Error | null };
-  onRedeem: () => void;
+  onRedeem: (benefit: OfferedBenefit) => void;
   onClose: () => void;
 }
 
 /** A benefit in full, and the one place where points are spent. */
-export function BenefitDialog({ benefit, holdsCode, attempt: { busy, error }, onRedeem, onClose }: Props) {
+export function BenefitDialog({ attempt: { busy, error }, onRedeem, onClose, ...offer }: Props) {
   const { t } = useTranslation();
-  const { title, description, imageUrl, blocker } = benefit;
-  // The points may be spent already, so the retry stays on offer whatever the benefit now says.
+  const current = { ...offer, balance: useMe().data?.points };
+  const [agreed, setAgreed] = useState(current);
   const unanswered = error !== null && !isRefusal(error);
-  const settled = !unanswered && !busy;
-  const blocked = settled && blocker;
+  // The points may be spent already. Until that is known, a retry must repeat exactly what was agreed to.
+  const deal = busy || unanswered ? agreed : current;
+  const { benefit, holdsCode, balance } = deal;
+  const { title, description, imageUrl, blocker } = benefit;
+
+  function redeem() {
+    setAgreed(deal);
+    onRedeem(benefit);
+  }
+
   return (
     <Dialog title={title} onClose={onClose}>
       {!!imageUrl && <Picture full url={imageUrl} name={title} aspectRatio={2} />}
       {!!description && <AppText>{description}</AppText>}
-      <Terms benefit={benefit} spending={!blocker && !unanswered} />
-      {blocked && !error && <Obstacle benefit={benefit} blocker={blocked} />}
-      {settled && !blocker && holdsCode && <Notice tone="waiting" text={t("points.benefit.anotherCode")} />}
+      <Terms benefit={benefit} balance={balance} />
+      {blocker && !error && <Obstacle benefit={benefit} blocker={blocker} />}
+      {!blocker && !error && holdsCode && <Notice tone="waiting" text={t("points.benefit.anotherCode")} />}
       {unanswered ? <Notice tone="danger" text={t("points.benefit.unanswered")} /> : <ErrorNotice error={error} />}
-      {!blocked && (
-        <Button
-          writes
-          label={t(unanswered ? "common.retry" : "points.benefit.confirm")}
-          busy={busy}
-          onPress={onRedeem}
-        />
+      {!blocker && (
+        <Button writes label={t(unanswered ? "common.retry" : "points.benefit.confirm")} busy={busy} onPress={redeem} />
       )}
       <Button kind="plain" label={t("common.close")} onPress={onClose} />
     </Dialog>

@@ -107,7 +107,7 @@ export default function PointsScreen() {
           benefit={offer}
           holdsCode={holdsCodeFor(offer)}
           attempt={redeem}
-          onRedeem={() => spendOn(offer)}
+          onRedeem={spendOn}
           onClose={() => setOpened(undefined)}
         />
       )}
