@@ -3,8 +3,8 @@ const projectFor = (platform) => ({
   displayName: platform,
   testMatch: ["<rootDir>/tests/*.test.{ts,tsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["<rootDir>/tests/support/phone.ts"],
-  moduleNameMapper: { "^axios$": require.resolve("axios"), "^ws$": require.resolve("ws") },
+  setupFilesAfterEnv: ["<rootDir>/tests/support/network.ts", "<rootDir>/tests/support/phone.ts"],
+  moduleNameMapper: { "^ws$": require.resolve("ws") },
   transformIgnorePatterns: [
     "node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|standard-navigation))",
   ],

@@ -2,7 +2,7 @@ import { Platform } from "react-native";
 import { openLink } from "./links";
 
 const SEARCH = Platform.select({
-  ios: "maps:?q=",
+  ios: "https://maps.apple.com/?q=",
   android: "geo:0,0?q=",
   default: "https://www.google.com/maps/search/?api=1&query=",
 });

@@ -1,6 +1,8 @@
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
@@ -42,10 +44,23 @@ export async function askNotificationPermission(): Promise<void> {
 /** A later notification with the same `tag` replaces the earlier one. */
 export async function showNotification(tag: string, title: string, body: string): Promise<void> {
   await createChannel();
-  await scheduleNotificationAsync({ identifier: tag, content: { title, body }, trigger: { channelId: CHANNEL } });
+  await scheduleNotificationAsync({
+    identifier: tag,
+    content: { title, body, sound: true },
+    trigger: { channelId: CHANNEL },
+  });
 }
 
 export function onNotificationTap(listener: () => void): () => void {
-  const subscription = addNotificationResponseReceivedListener(listener);
-  return () => subscription.remove();
+  function answer() {
+    clearLastNotificationResponse();
+    listener();
+  }
+  const subscription = addNotificationResponseReceivedListener(answer);
+  // A tap that started the app came before any listener. It is answered once the screens are mounted.
+  const startingTap = setTimeout(() => getLastNotificationResponse() && answer());
+  return () => {
+    clearTimeout(startingTap);
+    subscription.remove();
+  };
 }

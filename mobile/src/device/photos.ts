@@ -17,13 +17,15 @@ export interface PickedPhotos {
 }
 
 async function compress({ uri, width, height }: ImagePickerAsset): Promise<LocalFile> {
-  const image = ImageManipulator.manipulate(uri);
+  const edit = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_IMAGE_SIDE)
-    image.resize(width > height ? { width: MAX_IMAGE_SIDE } : { height: MAX_IMAGE_SIDE });
+    edit.resize(width > height ? { width: MAX_IMAGE_SIDE } : { height: MAX_IMAGE_SIDE });
+  const image = await edit.renderAsync();
   // A browser's blob: URL dies with the page, and a draft must outlive it.
-  const saved = await (
-    await image.renderAsync()
-  ).saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: Platform.OS === "web" });
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: Platform.OS === "web" });
+  // The bitmaps would otherwise stay in memory until JavaScript next collects garbage.
+  edit.release();
+  image.release();
   return {
     uri: saved.base64 ? `data:image/jpeg;base64,${saved.base64}` : saved.uri,
     name: "photo.jpg",

@@ -1,11 +1,15 @@
 // Stand-ins for the native half of each library. The app's own code, and the server, are real.
 import { configure } from "@testing-library/react-native";
-import NodeFormData from "form-data";
-import { readFileSync } from "node:fs";
-import { WebSocket } from "ws";
-import { http } from "../../src/api/client";
+import { Linking } from "react-native";
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// What Node has and Hermes lacks.
+for (const name of ["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"])
+  Reflect.deleteProperty(Intl, name);
+Reflect.deleteProperty(Array.prototype, "toSorted");
+Reflect.deleteProperty(globalThis, "crypto");
+jest.requireActual("../../src/device/polyfills");
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -21,7 +25,14 @@ jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCod
 jest.mock("expo-crypto", () => ({
   getRandomValues: (array) => jest.requireActual("node:crypto").randomFillSync(array),
 }));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-camera", () => {
+  const requestPermission = jest.fn();
+  return { CameraView: "CameraView", useCameraPermissions: () => [null, requestPermission] };
+});
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -30,9 +41,11 @@ jest.mock("expo-image-picker", () => ({
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-  getPermissionsAsync: async () => ({ granted: false }),
-  requestPermissionsAsync: async () => ({ granted: false }),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -56,25 +69,15 @@ jest.mock("expo-image-manipulator", () => ({
         ...(await image.toFormat(format).toFile(`${uri.replace("file://", "")}.small`)),
         uri: `${uri}.small`,
       });
-      return { resize: (size) => image.resize(size), renderAsync: async () => ({ saveAsync }) };
+      const release = jest.fn();
+      return { resize: (size) => image.resize(size), renderAsync: async () => ({ saveAsync, release }), release };
     },
   },
 }));
 
-/** React Native's networking reads the file that a `{ uri, name, type }` part names. */
-class PhoneFormData extends NodeFormData {
-  append(field, part) {
-    if (typeof part === "string") super.append(field, part);
-    else
-      super.append(field, readFileSync(part.uri.replace("file://", "")), {
-        filename: part.name,
-        contentType: part.type,
-      });
-  }
-}
-
-Object.assign(globalThis, { WebSocket, FormData: PhoneFormData });
-Object.assign(http.defaults, { adapter: "http", proxy: false });
-
-// Replies from a real server update the screen at their own time, outside any `act`.
-beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+beforeEach(() => {
+  jest.clearAllMocks();
+  Linking.openURL.mockResolvedValue(true);
+  // Replies from a real server update the screen at their own time, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

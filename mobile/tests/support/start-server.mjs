@@ -29,7 +29,7 @@ export default async function startServer() {
   globalThis.testServer = { server, dataDir };
   for await (const line of createInterface(server.stdout)) {
     const address = /http:\/\/[\d.:]+/.exec(line);
-    if (address) return void (process.env.EXPO_PUBLIC_API_URL = address[0]);
+    if (address) return void Object.assign(process.env, { EXPO_PUBLIC_API_URL: address[0], PHONE_FILES: dataDir });
   }
   throw new Error("The server did not start. Run `npm run build` first.");
 }
