@@ -47,6 +47,19 @@ function layoutFaults() {
     return inner.left < outer.left - 1 || inner.right > outer.right + 1;
   }
 
+  /** Words short enough that a line should have room for them. */
+  function splitWords({ childNodes }) {
+    const range = document.createRange();
+    return [...childNodes]
+      .flatMap((node) => [...(node.data ?? "").matchAll(/[\p{L}\p{M}\d₹,.@]+/gu)].map((word) => ({ node, word })))
+      .filter(({ node, word }) => {
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        return word[0].length <= 12 && range.getClientRects().length > 1;
+      })
+      .map(({ word }) => word[0]);
+  }
+
   function isSmall(element) {
     const { width, height } = element.getBoundingClientRect();
     return Math.min(width, height) < 47.5;
@@ -56,6 +69,9 @@ function layoutFaults() {
     ...visible(`[dir=auto], ${CONTROLS}`)
       .filter(sticksOut)
       .map((element) => `${nameOf(element)} sticks out sideways`),
+    ...visible("[dir=auto]")
+      .flatMap(splitWords)
+      .map((word) => `"${word}" is split across lines`),
     ...visible(CONTROLS)
       .filter(isSmall)
       .map((element) => `${nameOf(element)} is smaller than 48 points`),

@@ -1,6 +1,6 @@
 /**
- * A tour opens each of an area's screens by its link, and checks that axe finds nothing serious, nothing
- * sticks out sideways, every control is 48 points large, and no key, error code or id shows.
+ * A tour opens each of an area's screens by its link, and checks that axe finds nothing serious, nothing sticks
+ * out sideways, no word is split, every control is 48 points large, and no key, error code or id shows.
  *
  *   tour("Points", async (hub) => {
  *     const member = await hub.join();

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { colors } from "../theme/colors";
-import { radius, space } from "../theme/metrics";
+import { space, TOUCH_TARGET } from "../theme/metrics";
 import { AppText } from "./AppText";
 import { Row } from "./Layout";
 import { Tappable } from "./Tappable";
@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     maxWidth: "100%",
     paddingHorizontal: space.lg,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,

@@ -58,6 +58,7 @@ export function CityFilter({ city, onChange }: { city?: string; onChange: (city?
           />
           <Suggestions cities={suggested.length > 0 ? suggested : [typed.trim()]} onPick={pick} />
           <Button kind="secondary" label={t("common.allCities")} onPress={() => pick(undefined)} />
+          <Button kind="plain" label={t("common.cancel")} onPress={() => setTyped(null)} />
         </Dialog>
       )}
     </>

@@ -42,7 +42,7 @@ function PartBox({
         ref={ref}
         label={`${field.label}: ${caption}`}
         value={parts[part]}
-        onChange={(text) => onChange(toLatinDigits(text).replace(/\D/g, ""))}
+        onChange={onChange}
         maxLength={part === "year" ? 4 : 2}
         inputMode="numeric"
         selectTextOnFocus
@@ -59,11 +59,13 @@ export function DateField({ value, onChange, ref, ...field }: Props) {
   const monthBox = useRef<TextInput>(null);
   const yearBox = useRef<TextInput>(null);
 
-  function type(part: keyof Parts, digits: string, nextBox?: TextInput | null) {
+  function type(part: keyof Parts, text: string, nextBox?: TextInput | null) {
+    const digits = toLatinDigits(text).replace(/\D/g, "");
     const next = { ...parts, [part]: digits };
     setTyped(next);
     onChange(join(next));
-    if (digits.length === 2) nextBox?.focus();
+    // A dot, dash or slash after one digit ends it too.
+    if (digits && text.length === 2) nextBox?.focus();
   }
 
   return (

@@ -1,7 +1,7 @@
 import { reasonBody } from "@hub/contract/fields";
 import { useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useQuestion } from "../store/dialog.store";
 import { colors } from "../theme/colors";
@@ -10,13 +10,22 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { TextField } from "./TextField";
 
-/** Shown for as long as it is mounted. For a yes or no, call `confirm`; for a reason, `askReason`. */
+/**
+ * Shown for as long as it is mounted. A tap beside it does not close it, so give it a button that does.
+ * For a yes or no, call `confirm`; for a reason, `askReason`.
+ */
 export function Dialog({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          accessible={false}
+          onPress={Keyboard.dismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.sheet, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText variant="heading">{title}</AppText>
@@ -79,5 +88,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.xl },
+  content: { gap: space.md, padding: space.lg + space.xs },
 });

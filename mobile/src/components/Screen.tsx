@@ -16,9 +16,14 @@ import { useCommunity } from "../api/members.api";
 import { useGoBack } from "../navigation/hooks";
 import { colors } from "../theme/colors";
 import { space } from "../theme/metrics";
+import { PINNED_TEXT_GROWTH, useTextGrowth } from "../theme/typography";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
+import { ConnectionBanner } from "./ConnectionBanner";
 import { Column, Row } from "./Layout";
+
+/** An action that would leave the title less room moves below it. */
+const NARROWEST_TITLE = 90;
 
 /** Counts the parts of a screen that show saved data, so that it has one banner. */
 export const SavedDataCount = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -42,32 +47,34 @@ export function Screen({ title, first, action, footer, list, children }: Props) 
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const isDemo = useCommunity().data?.mode === "local";
   const [savedParts, setSavedParts] = useState(0);
+  const growth = useTextGrowth();
   const isFirst = first || inTabs;
+  const bottom = inTabs ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }]}>
-        <Row gap="xs" style={[styles.header, !isFirst && styles.headerWithBack]}>
+    // The keyboard covers the home bar, whose room is then not needed.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottom }]}>
+        <Row wrap gap="xs" style={[styles.header, !isFirst && styles.headerWithBack]}>
           {!isFirst && <IconButton icon={ChevronLeftIcon} color="text" label={t("common.back")} onPress={goBack} />}
-          <Column grow gap="none">
+          <Column gap="none" style={[styles.title, { flexBasis: NARROWEST_TITLE * growth }]}>
             {isFirst && isDemo && (
-              <AppText variant="small" color="quiet">
+              <AppText variant="small" color="quiet" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
                 {t("common.localDemo")}
               </AppText>
             )}
-            <AppText variant={isFirst ? "title" : "heading"} numberOfLines={2}>
+            <AppText
+              variant={isFirst ? "title" : "heading"}
+              aria-level={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={isFirst ? undefined : PINNED_TEXT_GROWTH}
+            >
               {title}
             </AppText>
           </Column>
           {action}
         </Row>
-        {savedParts > 0 && (
-          <View role="status" style={styles.banner}>
-            <AppText variant="label" color="waiting" centered>
-              {t("common.savedData")}
-            </AppText>
-          </View>
-        )}
+        <ConnectionBanner showsSavedData={savedParts > 0} />
         <SavedDataCount value={setSavedParts}>
           {list ? (
             <View style={styles.fill}>{children}</View>
@@ -78,9 +85,11 @@ export function Screen({ title, first, action, footer, list, children }: Props) 
           )}
         </SavedDataCount>
         {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
+          <View style={[styles.footer, { paddingBottom: bottom }]}>
+            <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.actions}>
+              {footer}
+            </ScrollView>
+          </View>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -90,15 +99,15 @@ export function Screen({ title, first, action, footer, list, children }: Props) 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { justifyContent: "flex-end", paddingHorizontal: space.lg, paddingVertical: space.sm },
   headerWithBack: { paddingLeft: space.xs },
-  banner: { padding: space.xs, marginBottom: space.sm, backgroundColor: colors.waitingTint },
+  title: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
   footer: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    maxHeight: "55%",
     borderTopWidth: 1,
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  actions: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

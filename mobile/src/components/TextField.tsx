@@ -1,8 +1,9 @@
 import type { Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { describeProblem } from "../api/failure";
 import { colors } from "../theme/colors";
 import { radius, space, TOUCH_TARGET } from "../theme/metrics";
-import { typography } from "../theme/typography";
+import { textSize, typography } from "../theme/typography";
 import { Field, type FieldProps } from "./Field";
 
 export interface InputProps extends Omit<TextInputProps, "onChange" | "onChangeText" | "value"> {
@@ -18,6 +19,7 @@ export function Input({ label, onChange, invalid, style, ...props }: InputProps)
   return (
     <TextInput
       aria-label={label}
+      aria-invalid={invalid}
       onChangeText={onChange}
       placeholderTextColor={colors.quiet}
       style={[styles.input, props.multiline && styles.multiline, invalid && styles.invalid, style]}
@@ -29,7 +31,12 @@ export function Input({ label, onChange, invalid, style, ...props }: InputProps)
 export function TextField({ label, hint, problem, ...props }: FieldProps & InputProps) {
   return (
     <Field label={label} hint={hint} problem={problem}>
-      <Input label={label} invalid={!!problem} {...props} />
+      <Input
+        label={label}
+        invalid={!!problem}
+        accessibilityHint={problem ? describeProblem(problem) : hint}
+        {...props}
+      />
     </Field>
   );
 }
@@ -39,7 +46,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    fontSize: typography.body.fontSize,
+    fontSize: textSize(typography.body.size).fontSize,
     color: colors.text,
     borderRadius: radius.md,
     borderWidth: 1,

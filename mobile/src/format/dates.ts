@@ -4,11 +4,19 @@ import dayjs from "dayjs";
 import "dayjs/locale/gu";
 import "dayjs/locale/hi";
 import relativeTime from "dayjs/plugin/relativeTime";
+import updateLocale from "dayjs/plugin/updateLocale";
 import { queryKeyOf } from "../api/hooks";
 import { queryClient } from "../api/query-client";
 import { currentLanguage } from "../i18n/languages";
 
 dayjs.extend(relativeTime);
+dayjs.extend(updateLocale);
+
+// Day.js misspells "October", "ago" and "months" in Gujarati.
+dayjs.updateLocale("gu", {
+  months: "જાન્યુઆરી ફેબ્રુઆરી માર્ચ એપ્રિલ મે જૂન જુલાઈ ઑગસ્ટ સપ્ટેમ્બર ઑક્ટોબર નવેમ્બર ડિસેમ્બર".split(" "),
+  relativeTime: { ...dayjs.Ls.gu?.relativeTime, past: "%s પહેલાં", s: "થોડી ક્ષણ", M: "એક મહિના", MM: "%d મહિના" },
+});
 
 const wallClocks = new Map<string | undefined, Intl.DateTimeFormat>();
 

@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AppText } from "../components/AppText";
 import { Button } from "../components/Button";
 import { ErrorNotice } from "../components/Notice";
 import { Screen } from "../components/Screen";
+import { PINNED_TEXT_GROWTH } from "../theme/typography";
 
 interface Props extends PropsWithChildren {
   title: string;
   first?: boolean;
-  form: { failure: unknown; busy: boolean };
+  form: { failure: unknown; busy: boolean; invalid?: boolean };
   onSave: () => void;
   saveLabel?: string;
   /** Below the save button. */
@@ -20,6 +22,12 @@ export function FormScreen({ title, first, form, onSave, saveLabel, moreActions,
   const footer = (
     <>
       <ErrorNotice error={form.failure} />
+      {/* The field at fault may be out of view, and the button would seem dead. */}
+      {form.invalid && !form.failure && (
+        <AppText variant="label" color="danger" centered maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
+          {t("common.checkFields")}
+        </AppText>
+      )}
       <Button writes label={saveLabel ?? t("common.save")} busy={form.busy} onPress={onSave} />
       {moreActions}
     </>

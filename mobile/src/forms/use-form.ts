@@ -34,7 +34,8 @@ export function useSchemaForm<Typed extends FieldValues, Valid extends FieldValu
     }
   };
 
-  return { ...form, submit, failure, busy: form.formState.isSubmitting, edited: form.formState.isDirty };
+  const { isSubmitting, isDirty, errors } = form.formState;
+  return { ...form, submit, failure, busy: isSubmitting, edited: isDirty, invalid: Object.keys(errors).length > 0 };
 }
 
 /** Only what differs from `before`, so that two phones do not undo each other's edits. */

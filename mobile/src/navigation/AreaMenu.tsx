@@ -8,14 +8,17 @@ import type { AppParams } from "./types";
 
 interface Props {
   place: NonNullable<ScreenEntry["menu"]>["place"];
+  /** Only the entries whose order lies in this range. */
+  orders?: { from: number; to: number };
   trailing?: Partial<Record<keyof AppParams, ReactNode>>;
 }
 
 /** The rows that the areas list for one menu. */
-export function AreaMenu({ place, trailing }: Props) {
+export function AreaMenu({ place, orders, trailing }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return SCREENS.flatMap(([name, { menu }]) => (menu?.place === place ? [{ name, ...menu }] : []))
+    .filter(({ order }) => !orders || (order >= orders.from && order <= orders.to))
     .sort((a, b) => a.order - b.order)
     .map(({ name, label }) => (
       <MenuRow

@@ -8,11 +8,15 @@ import MapPinIcon from "react-native-heroicons/outline/MapPinIcon";
 import NewspaperIcon from "react-native-heroicons/outline/NewspaperIcon";
 import UserCircleIcon from "react-native-heroicons/outline/UserCircleIcon";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "../components/AppText";
 import { Loading } from "../components/QueryState";
 import { colors } from "../theme/colors";
+import { typography, useTextGrowth } from "../theme/typography";
 import type { TabParams } from "./types";
 
-const TAB_BAR_HEIGHT = 62;
+const ICON_ROW_HEIGHT = 44;
+const LABEL_HEIGHT = 18;
+const EVEN_TABS_UP_TO = 1.15;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -27,6 +31,7 @@ const TABS = [
 export default function HomeTabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const growth = Math.min(useTextGrowth(), typography.tab.mostGrowth ?? Infinity);
   return (
     <Tabs.Navigator
       screenLayout={({ children }) => <Suspense fallback={<Loading />}>{children}</Suspense>}
@@ -35,8 +40,12 @@ export default function HomeTabs() {
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarLabel: ({ focused, children }) => (
+          <AppText variant="tab" color={focused ? "action" : "quiet"} numberOfLines={1} style={styles.label}>
+            {children}
+          </AppText>
+        ),
+        tabBarStyle: { height: ICON_ROW_HEIGHT + LABEL_HEIGHT * growth + bottom },
       }}
     >
       {TABS.map(({ name, Icon, screen }) => (
@@ -46,6 +55,8 @@ export default function HomeTabs() {
           component={screen}
           options={{
             title: t(`tabs.${name}`),
+            // Enlarged labels fit only if the longer ones get more of the width.
+            tabBarItemStyle: growth > EVEN_TABS_UP_TO && { flex: t(`tabs.${name}`).length + 5 },
             tabBarButtonTestID: `tab-${name}`,
             tabBarIcon: ({ color }) => <Icon color={color} size={26} />,
           }}
@@ -55,4 +66,5 @@ export default function HomeTabs() {
   );
 }
 
-const styles = StyleSheet.create({ label: { fontSize: 12, lineHeight: 18, fontWeight: "700" } });
+// A label may use the padding of its tab.
+const styles = StyleSheet.create({ label: { flexShrink: 0, maxWidth: "115%" } });

@@ -8,7 +8,10 @@ export interface ScreenEntry {
   screen: ComponentType;
   /** Reachable before sign-in too. */
   open?: boolean;
-  /** Lists a screen that takes no parameters in one of the menus. Lower orders come first. */
+  /**
+   * Lists a screen that takes no parameters in one of the menus. Lower orders come first, and in the admin
+   * menu the order also picks the section: see `AdminMenuScreen`.
+   */
   menu?: { place: "me" | "settings" | "admin" | "signIn"; label: ParseKeys; order: number };
 }
 

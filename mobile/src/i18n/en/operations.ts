@@ -1,4 +1,11 @@
 export const operations = {
+  sections: {
+    members: "Members and points",
+    stores: "Stores and payments",
+    review: "To review",
+    publish: "Publish",
+    community: "Community",
+  },
   setup: {
     title: "Still to set up",
     plans: "Add a store plan, so that members can open a store",

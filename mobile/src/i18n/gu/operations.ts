@@ -3,6 +3,13 @@ import type * as english from "../en/operations";
 import type { Translated } from "../languages";
 
 export const operations: Translated<typeof english.operations> = {
+  sections: {
+    members: "સભ્યો અને પૉઇન્ટ",
+    stores: "દુકાનો અને ચુકવણીઓ",
+    review: "તપાસવા માટે",
+    publish: "પ્રકાશન",
+    community: "સમાજ",
+  },
   setup: {
     title: "હજી આટલું કરવાનું બાકી છે",
     plans: "દુકાનનો પ્લાન ઉમેરો, જેથી સભ્યો દુકાન ખોલી શકે",

@@ -26,7 +26,7 @@ export const account: Translated<typeof english.account> = {
     email: "नया ई-मेल पता",
     confirm: "खाता ले जाएँ",
     done: "खाता नए नंबर या ई-मेल पर आ गया।",
-    notice: "प्रशासक ने आपका खाता नए नंबर या ई-मेल पर कर दिया है।",
+    notice: "एडमिन ने आपका खाता नए नंबर या ई-मेल पर कर दिया है।",
   },
 
   download: {
@@ -54,7 +54,7 @@ export const account: Translated<typeof english.account> = {
     removePosts: "मेरी पोस्ट और टिप्पणियाँ भी हटाएँ",
     start: "मेरा खाता हटाएँ",
     question: "खाता हमेशा के लिए हटाएँ?",
-    effect: "इसे कोई वापस नहीं ला सकता, प्रशासक भी नहीं।",
+    effect: "इसे कोई वापस नहीं ला सकता, एडमिन भी नहीं।",
     confirm: "हमेशा के लिए हटाएँ",
     done: "आपका खाता हटा दिया गया।",
   },

@@ -3,6 +3,13 @@ import type * as english from "../en/operations";
 import type { Translated } from "../languages";
 
 export const operations: Translated<typeof english.operations> = {
+  sections: {
+    members: "सदस्य और पॉइंट",
+    stores: "दुकानें और भुगतान",
+    review: "जाँच के लिए",
+    publish: "प्रकाशन",
+    community: "समाज",
+  },
   setup: {
     title: "अभी यह करना बाकी है",
     plans: "दुकान का प्लान जोड़ें, ताकि सदस्य दुकान खोल सकें",

@@ -8,8 +8,7 @@ import { useCommunity } from "../../api/members.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Choices } from "../../components/Chips";
-import { Dialog } from "../../components/Dialog";
-import { ErrorNotice } from "../../components/Notice";
+import { FormDialog } from "../../forms/FormDialog";
 import { FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 import { showToast } from "../../store/toast.store";
@@ -33,7 +32,14 @@ function MoveDialog({ memberId, onClose }: { memberId: string; onClose: () => vo
   });
 
   return (
-    <Dialog title={t("account.move.title")} onClose={onClose}>
+    <FormDialog
+      destructive
+      title={t("account.move.title")}
+      form={form}
+      saveLabel={t("account.move.confirm")}
+      onSave={save}
+      onClose={onClose}
+    >
       <AppText>{t("account.move.effect")}</AppText>
       {methods.length > 1 && (
         <Choices
@@ -52,10 +58,7 @@ function MoveDialog({ memberId, onClose }: { memberId: string; onClose: () => vo
         autoComplete="off"
       />
       <FormText control={form.control} name="reason" label={t("common.reason")} />
-      <ErrorNotice error={form.failure} />
-      <Button writes kind="danger" label={t("account.move.confirm")} busy={form.busy} onPress={save} />
-      <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -47,6 +47,7 @@ export default function SignInDetailsScreen() {
         <AppText color="quiet">{t("account.identifiers.effect")}</AppText>
         {sentTo ? (
           <CodeForm
+            writes
             sentTo={sentTo}
             confirmLabel={t("common.save")}
             onCode={save}
@@ -55,7 +56,7 @@ export default function SignInDetailsScreen() {
           />
         ) : (
           <QueryState query={community}>
-            {({ signInMethods }) => <IdentifierForm methods={signInMethods} onSend={sendCode} />}
+            {({ signInMethods }) => <IdentifierForm writes methods={signInMethods} onSend={sendCode} />}
           </QueryState>
         )}
       </Card>

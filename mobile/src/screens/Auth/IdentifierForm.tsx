@@ -15,10 +15,12 @@ const KEYBOARDS = { phone: "tel", email: "email" } as const;
 
 interface Props {
   methods: SignInMethod[];
+  /** Sign-in stays pressable offline, to say what is wrong and offer a retry. */
+  writes?: boolean;
   onSend: (to: IdentifierInput) => Promise<unknown>;
 }
 
-function MethodForm({ method, onSend }: { method: SignInMethod } & Pick<Props, "onSend">) {
+function MethodForm({ method, writes, onSend }: { method: SignInMethod } & Omit<Props, "methods">) {
   const { t } = useTranslation();
   const form = useSchemaForm(SCHEMAS[method], { identifier: "" });
   const send = form.submit(({ identifier }) => onSend({ [method]: identifier }));
@@ -28,19 +30,21 @@ function MethodForm({ method, onSend }: { method: SignInMethod } & Pick<Props, "
         control={form.control}
         name="identifier"
         label={t(`common.${method}`)}
+        hint={method === "phone" ? t("auth.phoneHint") : undefined}
+        autoCorrect={false}
         inputMode={KEYBOARDS[method]}
         autoComplete={KEYBOARDS[method]}
         autoCapitalize="none"
         onSubmitEditing={send}
       />
       <ErrorNotice error={form.failure} onRetry={send} />
-      <Button label={t("auth.sendCode")} busy={form.busy} onPress={send} />
+      <Button writes={writes} label={t("auth.sendCode")} busy={form.busy} onPress={send} />
     </>
   );
 }
 
 /** Asks for the phone number or e-mail address that a code goes to. */
-export function IdentifierForm({ methods, onSend }: Props) {
+export function IdentifierForm({ methods, ...props }: Props) {
   const { t } = useTranslation();
   const [method, setMethod] = useState(methods[0] ?? "email");
   return (
@@ -53,7 +57,7 @@ export function IdentifierForm({ methods, onSend }: Props) {
           onChange={setMethod}
         />
       )}
-      <MethodForm key={method} method={method} onSend={onSend} />
+      <MethodForm key={method} method={method} {...props} />
     </Column>
   );
 }

@@ -24,11 +24,13 @@ export default function SignInScreen() {
 
   return (
     <Screen first title={community.data?.name ?? ""}>
-      <Card look="coral">
-        <AppText variant="title">{t("auth.greeting")}</AppText>
-        <AppText>{t("auth.intro")}</AppText>
-      </Card>
       <LanguageChoices />
+      {!sentTo && (
+        <Card look="coral">
+          <AppText variant="title">{t("auth.greeting")}</AppText>
+          <AppText>{t("auth.intro")}</AppText>
+        </Card>
+      )}
       <QueryState query={community}>
         {({ signInMethods }) => (
           <Card>

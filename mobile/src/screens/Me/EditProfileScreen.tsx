@@ -6,6 +6,7 @@ import { QueryScreen } from "../../components/QueryScreen";
 import { FormScreen } from "../../forms/FormScreen";
 import { changesOf } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
+import { showToast } from "../../store/toast.store";
 import { ProfileFields, useProfileForm, withUploadedPhoto } from "./ProfileFields";
 
 function ProfileEditor({ me }: { me: Me }) {
@@ -17,6 +18,7 @@ function ProfileEditor({ me }: { me: Me }) {
 
   const save = form.submit(async (values) => {
     await update.run({ body: changesOf(opened, await withUploadedPhoto(values)) });
+    showToast(t("common.saved"));
     leave();
   });
 

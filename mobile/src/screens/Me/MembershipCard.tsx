@@ -9,6 +9,10 @@ import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
 import { QrCode } from "../../components/QrCode";
 import { communityDate, formatDate } from "../../format/dates";
+import { useTextGrowth } from "../../theme/typography";
+
+/** With less room for the name, the QR code moves above it. */
+const NARROWEST_HOLDER = 150;
 
 /** A card saved for offline use may have run out since the server judged it. */
 export const cardHasExpired = ({ status, validUntil }: Me["card"]) =>
@@ -17,26 +21,24 @@ export const cardHasExpired = ({ status, validUntil }: Me["card"]) =>
 export function MembershipCard({ me: { name, photoUrl, card } }: { me: Me }) {
   const { t } = useTranslation();
   const communityName = useCommunity().data?.name;
+  const growth = useTextGrowth();
   const expired = cardHasExpired(card);
   const date = formatDate(card.validUntil);
   return (
     <Card look={expired ? "plain" : "coral"}>
       <AppText variant="label">{communityName?.toUpperCase()}</AppText>
-      <Row wrap>
-        <Column grow gap="none" style={styles.holder}>
+      <Row style={styles.body}>
+        <Column grow gap="none" style={{ minWidth: NARROWEST_HOLDER * Math.min(growth, 1.6) }}>
           <Picture url={photoUrl} name={name} size={56} round />
           <AppText variant="heading">{name}</AppText>
           <AppText variant="strong">{card.memberNo}</AppText>
-          {expired ? (
-            <Badge tone="danger" label={t("card.expiredOn", { date })} />
-          ) : (
-            <AppText variant="small">{t("card.validUntil", { date })}</AppText>
-          )}
+          {!expired && <AppText variant="small">{t("card.validUntil", { date })}</AppText>}
         </Column>
         <QrCode value={card.memberNo} label={t("card.qr", { memberNo: card.memberNo })} size={96} />
       </Row>
+      {expired && <Badge tone="danger" label={t("card.expiredOn", { date })} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ holder: { minWidth: 150 } });
+const styles = StyleSheet.create({ body: { flexWrap: "wrap-reverse" } });
