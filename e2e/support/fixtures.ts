@@ -66,11 +66,11 @@ export async function pickFiles(page, button, files) {
 }
 
 export async function addPhotos(page, count = 1) {
-  const buffer = await photo(2400, 1800);
-  await pickFiles(
-    page,
-    "Choose photo",
-    Array.from({ length: count }, (_, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer })),
-  );
+  const files = Array.from({ length: count }, async (_, index) => ({
+    name: `${index}.jpg`,
+    mimeType: "image/jpeg",
+    buffer: await photo(2400, 1800, `rgb(232, 163, ${40 * index})`),
+  }));
+  await pickFiles(page, "Choose photo", await Promise.all(files));
   await expect(page.getByRole("button", { name: `Remove photo ${count}` })).toBeVisible();
 }

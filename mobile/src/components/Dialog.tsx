@@ -1,5 +1,5 @@
 import { reasonBody } from "@hub/contract/fields";
-import { useState, type PropsWithChildren } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,11 +10,18 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { TextField } from "./TextField";
 
+interface Props extends PropsWithChildren {
+  title: string;
+  /** Buttons that stay in view while the rest scrolls. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
 /**
  * Shown for as long as it is mounted. A tap beside it does not close it, so give it a button that does.
- * For a yes or no, call `confirm`; for a reason, `askReason`.
+ * For a yes or no, call `confirm`; for a reason, `askReason`. iOS shows one at a time: close this one first.
  */
-export function Dialog({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>) {
+export function Dialog({ title, footer, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
@@ -27,10 +34,11 @@ export function Dialog({ title, onClose, children }: PropsWithChildren<{ title: 
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.sheet, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText variant="heading">{title}</AppText>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -49,8 +57,14 @@ function QuestionDialog({ question }: { question: NonNullable<ReturnType<typeof 
     else question.answer(reason);
   }
 
+  const buttons = (
+    <>
+      <Button kind={question.destructive ? "danger" : "primary"} label={question.confirmLabel} onPress={submit} />
+      <Button kind="plain" label={question.cancelLabel ?? t("common.cancel")} onPress={cancel} />
+    </>
+  );
   return (
-    <Dialog title={question.title} onClose={cancel}>
+    <Dialog title={question.title} footer={buttons} onClose={cancel}>
       {question.message && <AppText>{question.message}</AppText>}
       {question.fieldLabel && (
         <TextField
@@ -62,8 +76,6 @@ function QuestionDialog({ question }: { question: NonNullable<ReturnType<typeof 
           autoFocus
         />
       )}
-      <Button kind={question.destructive ? "danger" : "primary"} label={question.confirmLabel} onPress={submit} />
-      <Button kind="plain" label={question.cancelLabel ?? t("common.cancel")} onPress={cancel} />
     </Dialog>
   );
 }
@@ -88,5 +100,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.lg + space.xs },
+  content: { gap: space.md, padding: space.lg },
+  footer: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

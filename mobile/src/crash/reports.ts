@@ -8,12 +8,15 @@ function withoutPersonalData({ event_id, timestamp, platform, level, release, ex
   const values = exception?.values?.map(({ type, stacktrace }) => ({
     type,
     stacktrace: {
-      frames: stacktrace?.frames?.map(({ filename, function: name, lineno, colno }) => ({
-        filename: filename?.split(/[?#]/)[0],
-        function: name,
-        lineno,
-        colno,
-      })),
+      // Sentry also takes the later lines of a message for frames, which have no column.
+      frames: stacktrace?.frames
+        ?.filter(({ colno }) => colno !== undefined)
+        .map(({ filename, function: name, lineno, colno }) => ({
+          filename: filename?.split(/[?#]/)[0],
+          function: name,
+          lineno,
+          colno,
+        })),
     },
   }));
   return { type: undefined, event_id, timestamp, platform, level, release, exception: { values } };
@@ -28,9 +31,10 @@ export async function startCrashReports(dsn: string): Promise<void> {
     sendDefaultPii: false,
     sendClientReports: false,
     maxBreadcrumbs: 0,
-    // The native SDKs send events of their own, which `beforeSend` never sees.
+    // The native SDKs and session tracking send events of their own, which `beforeSend` never sees.
     enableNative: false,
     enableAutoSessionTracking: false,
+    integrations: (all) => all.filter(({ name }) => name !== "BrowserSession"),
     beforeSend: withoutPersonalData,
   });
   capture = captureException;

@@ -3,7 +3,8 @@ import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { declareLanguage } from "../device/reading";
-import { en } from "./en";
+import type { en } from "./en";
+import { general } from "./en/general";
 import { LANGUAGES, type Language } from "./languages";
 
 declare module "i18next" {
@@ -15,7 +16,7 @@ declare module "i18next" {
 const LANGUAGE_KEY = "language";
 
 const LOADERS = {
-  en: async () => en,
+  en: async () => (await import("./en")).en,
   hi: async () => (await import("./hi")).hi,
   gu: async () => (await import("./gu")).gu,
 };
@@ -23,7 +24,8 @@ const LOADERS = {
 void i18next.use(initReactI18next).init({
   lng: "en",
   fallbackLng: "en",
-  resources: { en: { translation: en } },
+  // Enough to report a failure, should the language itself not load.
+  resources: { en: { translation: { ...general } } },
   initAsync: false,
   // React escapes what it draws.
   interpolation: { escapeValue: false },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useCommunity } from "../api/members.api";
 import { MenuRow } from "../components/MenuRow";
 import type { ScreenEntry } from "./area";
 import { SCREENS } from "./areas";
@@ -17,8 +18,10 @@ interface Props {
 export function AreaMenu({ place, orders, trailing }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const community = useCommunity().data;
   return SCREENS.flatMap(([name, { menu }]) => (menu?.place === place ? [{ name, ...menu }] : []))
     .filter(({ order }) => !orders || (order >= orders.from && order <= orders.to))
+    .filter(({ shownIn }) => !shownIn || (community && shownIn(community)))
     .sort((a, b) => a.order - b.order)
     .map(({ name, label }) => (
       <MenuRow

@@ -1,3 +1,4 @@
+import type { Community } from "@hub/contract/system";
 import type { ParseKeys } from "i18next";
 import type { ComponentType } from "react";
 import type { EventRules } from "../live/events";
@@ -12,7 +13,12 @@ export interface ScreenEntry {
    * Lists a screen that takes no parameters in one of the menus. Lower orders come first, and in the admin
    * menu the order also picks the section: see `AdminMenuScreen`.
    */
-  menu?: { place: "me" | "settings" | "admin" | "signIn"; label: ParseKeys; order: number };
+  menu?: {
+    place: "me" | "settings" | "admin" | "signIn";
+    label: ParseKeys;
+    order: number;
+    shownIn?: (community: Community) => boolean;
+  };
 }
 
 /** What one part of the product adds to the app. */

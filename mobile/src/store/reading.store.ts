@@ -7,7 +7,7 @@ export const FONT_SIZE = { min: 14, max: 34, step: 2 };
 
 interface Reading {
   fontSize: number;
-  /** Null shows every language. */
+  /** Null until the member chooses one for the Dharma lists. */
   language: string | null;
 }
 

@@ -29,6 +29,7 @@ export const general = {
     unreachable: "Can't reach the server",
     unexpected: "Something went wrong. Please try again.",
     noAppForLink: "No app on this device can open that.",
+    openSettings: "Open settings",
     localDemo: "Local demo",
     language: "Language",
     city: "City",

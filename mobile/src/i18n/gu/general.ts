@@ -33,6 +33,7 @@ export const general: Translated<typeof english.general> = {
     unreachable: "સર્વર સાથે સંપર્ક થતો નથી",
     unexpected: "કંઈક ખોટું થયું. કૃપા કરીને ફરી પ્રયાસ કરો.",
     noAppForLink: "આ ડિવાઇસની કોઈ ઍપ આ ખોલી શકતી નથી.",
+    openSettings: "સેટિંગ ખોલો",
     localDemo: "લોકલ ડેમો",
     language: "ભાષા",
     city: "શહેર",

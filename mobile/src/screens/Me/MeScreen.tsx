@@ -10,6 +10,7 @@ import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { formatDate } from "../../format/dates";
+import { formatPoints } from "../../format/points";
 import { AreaMenu } from "../../navigation/AreaMenu";
 import { useAppNavigation } from "../../navigation/hooks";
 import { CodeCard, statusOf } from "../Points/CodeCard";
@@ -32,11 +33,11 @@ export default function MeScreen() {
   const navigation = useAppNavigation();
   const me = useMe();
   const store = useMyStore().data;
-  const isPartner = useCounterStanding(!!store).data?.partner;
+  const isPartner = useCounterStanding(store !== null).data?.partner;
   const code = useUnusedCodes().items?.find((redemption) => statusOf(redemption) === "issued");
   const unread = useNotifications().data?.pages[0]?.unread;
   const trailing = {
-    Points: me.data && <Badge label={String(me.data.points)} />,
+    Points: me.data && <Badge label={formatPoints(me.data.points)} />,
     MyStore: store && <StoreBadge status={store.status} />,
   };
   return (
