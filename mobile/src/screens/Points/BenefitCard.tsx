@@ -1,6 +1,6 @@
 import type { Benefit, Blocker, OfferedBenefit } from "@hub/contract/benefits";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
@@ -9,9 +9,9 @@ import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Tappable } from "../../components/Tappable";
-import { TEXT_SCALE } from "../../device/reading";
 import { communityDate, formatDate } from "../../format/dates";
 import { counted, formatPoints } from "../../format/points";
+import { useTextGrowth } from "../../theme/typography";
 
 const WORDS_WIDTH = 160;
 const PICTURE_SIZE = 56;
@@ -68,7 +68,7 @@ export function BenefitCard({ benefit, holdsCode, onOpen }: Props) {
   const { t } = useTranslation();
   const { title, imageUrl, blocker } = benefit;
   // The button moves below the words when a picture or large text leaves them too little room.
-  const flexBasis = WORDS_WIDTH * TEXT_SCALE * useWindowDimensions().fontScale + (imageUrl ? PICTURE_SIZE : 0);
+  const flexBasis = WORDS_WIDTH * useTextGrowth() + (imageUrl ? PICTURE_SIZE : 0);
   return (
     <Card>
       <Row wrap gap="sm">

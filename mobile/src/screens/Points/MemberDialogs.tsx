@@ -8,40 +8,19 @@ import {
 } from "@hub/contract/member-admin";
 import { MAX_POINTS } from "@hub/contract/points";
 import dayjs from "dayjs";
-import { useState, type PropsWithChildren } from "react";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { countExpiringCards, useAdjustPoints, useExtendCards, useSetCardValidity } from "../../api/points-admin.api";
 import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
-import { Dialog } from "../../components/Dialog";
-import { ErrorNotice, Notice } from "../../components/Notice";
+import { Notice } from "../../components/Notice";
 import { communityDate, formatDate } from "../../format/dates";
 import { counted } from "../../format/points";
+import { FormDialog } from "../../forms/FormDialog";
 import { FormChoice, FormDate, FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 import { showToast } from "../../store/toast.store";
-
-interface FormDialogProps extends PropsWithChildren {
-  title: string;
-  form: { failure: unknown; busy: boolean };
-  saveLabel?: string;
-  onSave: () => void;
-  onClose: () => void;
-}
-
-function FormDialog({ title, form, saveLabel, onSave, onClose, children }: FormDialogProps) {
-  const { t } = useTranslation();
-  return (
-    <Dialog title={title} onClose={onClose}>
-      {children}
-      <ErrorNotice error={form.failure} />
-      <Button writes label={saveLabel ?? t("common.save")} busy={form.busy} onPress={onSave} />
-      <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
-    </Dialog>
-  );
-}
 
 interface Props {
   member: ManagedMember;
