@@ -100,7 +100,7 @@ export const matrimonial: Translated<typeof english.matrimonial> = {
   form: {
     title: "લગ્નવિષયક પ્રોફાઇલ",
     send: "મંજૂરી માટે મોકલો",
-    reviewAgain: "લિંગ, જન્મતારીખ, ફોટા કે પરિચય બદલશો તો ફરી મંજૂરી લેવી પડશે.",
+    reviewAgain: "લિંગ, જન્મ તારીખ, ફોટા કે પરિચય બદલશો તો ફરી મંજૂરી લેવી પડશે.",
     authorHint: "નીચે જેમનાં લગ્ન કરવાનાં છે તેમની વિગતો લખો.",
     dobHint: "બીજાને ફક્ત ઉંમર દેખાય છે.",
     about: "પરિચય (વૈકલ્પિક)",

@@ -58,7 +58,7 @@ export const points: Translated<typeof english.points> = {
     toGo: "હજી {{points}} જોઈએ",
     from: "{{date}}થી",
     until: "આ લાભ {{date}} સુધી મળશે.",
-    at: "{{store}} ખાતે",
+    at: "{{store}} ખાતે મળશે",
     perMember_one: "દરેક સભ્યને એક વાર.",
     perMember_other: "દરેક સભ્યને વધુમાં વધુ {{number}} વાર.",
     redeem: "લાભ લો",

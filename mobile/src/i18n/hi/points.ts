@@ -58,7 +58,7 @@ export const points: Translated<typeof english.points> = {
     toGo: "{{points}} और चाहिए",
     from: "{{date}} से",
     until: "यह लाभ {{date}} तक उपलब्ध है।",
-    at: "{{store}} पर",
+    at: "{{store}} पर मिलेगा",
     perMember_one: "हर सदस्य को एक बार।",
     perMember_other: "हर सदस्य को अधिकतम {{number}} बार।",
     redeem: "लाभ लें",

@@ -6,8 +6,8 @@ import UserIcon from "react-native-heroicons/outline/UserIcon";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
-import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
+import { PictureRow } from "../../components/PictureRow";
 import { colors } from "../../theme/colors";
 import { radius } from "../../theme/metrics";
 import { headlineOf, sectName } from "./profile-words";
@@ -28,6 +28,16 @@ export function StatusBadge({ status }: Pick<ReviewedProfile, "status">) {
   return <Badge tone={STATUS_TONES[status]} label={t(`matrimonial.statuses.${status}`)} />;
 }
 
+function Thumbnail({ profile }: { profile: MatriProfile }) {
+  return profile.thumbUrl ? (
+    <Picture url={profile.thumbUrl} name={headlineOf(profile)} size={PHOTO_SIZE} />
+  ) : (
+    <View aria-hidden style={styles.noPhoto}>
+      <UserIcon color={colors.fieldBorder} size={PHOTO_SIZE / 2} />
+    </View>
+  );
+}
+
 export function ProfileCard({
   profile,
   onPress,
@@ -35,23 +45,14 @@ export function ProfileCard({
 }: PropsWithChildren<{ profile: MatriProfile; onPress: () => void }>) {
   return (
     <Card onPress={onPress}>
-      <Row>
-        {profile.thumbUrl ? (
-          <Picture url={profile.thumbUrl} name={headlineOf(profile)} size={PHOTO_SIZE} />
-        ) : (
-          <View aria-hidden style={styles.noPhoto}>
-            <UserIcon color={colors.fieldBorder} size={PHOTO_SIZE / 2} />
-          </View>
-        )}
-        <Column grow gap="none">
-          <AppText variant="strong">{headlineOf(profile)}</AppText>
-          {[profile.education, profile.occupation, sectName(profile.sect)].map((line, place) => (
-            <AppText key={place} variant="small" color="quiet" numberOfLines={1}>
-              {line}
-            </AppText>
-          ))}
-        </Column>
-      </Row>
+      <PictureRow picture={<Thumbnail profile={profile} />}>
+        <AppText variant="strong">{headlineOf(profile)}</AppText>
+        {[profile.education, profile.occupation, sectName(profile.sect)].map((line, place) => (
+          <AppText key={place} variant="small" color="quiet" numberOfLines={2}>
+            {line}
+          </AppText>
+        ))}
+      </PictureRow>
       {children}
     </Card>
   );

@@ -7,6 +7,7 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
+import { PictureRow } from "../../components/PictureRow";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Tappable } from "../../components/Tappable";
 import { communityDate, formatDate } from "../../format/dates";
@@ -25,20 +26,17 @@ export function BenefitSummary({ benefit: { title, imageUrl, pointsCost, stock, 
     !!stock && t("points.benefit.left", { stock: formatPoints(stock) }),
   ];
   return (
-    <Row>
-      {!!imageUrl && <Picture url={imageUrl} name={title} size={PICTURE_SIZE} />}
-      <Column grow gap="none">
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="small" color="quiet">
-          {terms.filter(Boolean).join(" · ")}
+    <PictureRow picture={!!imageUrl && <Picture url={imageUrl} name={title} size={PICTURE_SIZE} />}>
+      <AppText variant="strong">{title}</AppText>
+      <AppText variant="small" color="quiet">
+        {terms.filter(Boolean).join(" · ")}
+      </AppText>
+      {!!storeName && (
+        <AppText variant="small" color="quiet" numberOfLines={2}>
+          {t("points.benefit.at", { store: storeName })}
         </AppText>
-        {!!storeName && (
-          <AppText variant="small" color="quiet" numberOfLines={2}>
-            {t("points.benefit.at", { store: storeName })}
-          </AppText>
-        )}
-      </Column>
-    </Row>
+      )}
+    </PictureRow>
   );
 }
 

@@ -14,10 +14,23 @@ import { formatDate } from "../../format/dates";
 import { counted, formatPoints } from "../../format/points";
 import { Obstacle } from "./BenefitCard";
 
-function Terms({ benefit, balance = 0 }: { benefit: OfferedBenefit; balance?: number }) {
+function Cost({ benefit: { pointsCost, blocker }, balance = 0 }: { benefit: OfferedBenefit; balance?: number }) {
   const { t } = useTranslation();
-  const { blocker, pointsCost, storeName, perMemberLimit, endsAt, codeValidDays } = benefit;
-  const smallPrint = [
+  if (pointsCost === 0) return <AppText variant="strong">{t("points.benefit.free")}</AppText>;
+  return (
+    <Column gap="xs">
+      <Fact label={t("points.benefit.cost")} value={t("points.amount", counted(pointsCost))} />
+      {!blocker && balance >= pointsCost && (
+        <Fact label={t("points.benefit.balanceAfter")} value={formatPoints(balance - pointsCost)} />
+      )}
+    </Column>
+  );
+}
+
+function Terms({ benefit }: { benefit: OfferedBenefit }) {
+  const { t } = useTranslation();
+  const { pointsCost, storeName, perMemberLimit, endsAt, codeValidDays } = benefit;
+  const sentences = [
     storeName && t("points.benefit.collectAt", { store: storeName }),
     endsAt && t("points.benefit.until", { date: formatDate(endsAt) }),
     perMemberLimit && t("points.benefit.perMember", counted(perMemberLimit)),
@@ -25,20 +38,9 @@ function Terms({ benefit, balance = 0 }: { benefit: OfferedBenefit; balance?: nu
     pointsCost > 0 && t("points.benefit.refundable"),
   ];
   return (
-    <>
-      <Column gap="xs">
-        <Fact
-          label={t("points.benefit.cost")}
-          value={pointsCost === 0 ? t("points.benefit.free") : t("points.amount", counted(pointsCost))}
-        />
-        {!blocker && pointsCost > 0 && balance >= pointsCost && (
-          <Fact label={t("points.benefit.balanceAfter")} value={formatPoints(balance - pointsCost)} />
-        )}
-      </Column>
-      <AppText variant="small" color="quiet">
-        {smallPrint.filter(Boolean).join(" ")}
-      </AppText>
-    </>
+    <AppText variant="small" color="quiet">
+      {sentences.filter(Boolean).join(" ")}
+    </AppText>
   );
 }
 
@@ -66,18 +68,23 @@ export function BenefitDialog({ attempt: { busy, error }, onRedeem, onClose, ...
     onRedeem(benefit);
   }
 
-  return (
-    <Dialog title={title} onClose={onClose}>
-      {!!imageUrl && <Picture full url={imageUrl} name={title} aspectRatio={2} />}
-      {!!description && <AppText>{description}</AppText>}
-      <Terms benefit={benefit} balance={balance} />
-      {blocker && !error && <Obstacle benefit={benefit} blocker={blocker} />}
-      {!blocker && !error && holdsCode && <Notice tone="waiting" text={t("points.benefit.anotherCode")} />}
+  const footer = (
+    <>
       {unanswered ? <Notice tone="danger" text={t("points.benefit.unanswered")} /> : <ErrorNotice error={error} />}
       {!blocker && (
         <Button writes label={t(unanswered ? "common.retry" : "points.benefit.confirm")} busy={busy} onPress={redeem} />
       )}
       <Button kind="plain" label={t("common.close")} onPress={onClose} />
+    </>
+  );
+  return (
+    <Dialog title={title} footer={footer} onClose={onClose}>
+      {!blocker && !error && holdsCode && <Notice tone="waiting" text={t("points.benefit.anotherCode")} />}
+      <Cost benefit={benefit} balance={balance} />
+      {blocker && !error && <Obstacle benefit={benefit} blocker={blocker} />}
+      {!!description && <AppText>{description}</AppText>}
+      <Terms benefit={benefit} />
+      {!!imageUrl && <Picture full url={imageUrl} name={title} aspectRatio={4 / 3} />}
     </Dialog>
   );
 }

@@ -8,10 +8,10 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Fact } from "../../components/Fact";
-import { Column, Row } from "../../components/Layout";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { PagedList } from "../../components/PagedList";
 import { Picture } from "../../components/Picture";
+import { PictureRow } from "../../components/PictureRow";
 import { Screen } from "../../components/Screen";
 import { ScanButton } from "../../device/ScanButton";
 import { formatDate, formatDateTime } from "../../format/dates";
@@ -22,18 +22,15 @@ import { CodeStatusBadge } from "./CodeCard";
 function HonouredCode({ redemption: { member, benefit, usedAt } }: { redemption: CounterRedemption }) {
   return (
     <Card>
-      <Row>
-        <Picture url={member.photoUrl} name={member.name} size={48} round />
-        <Column grow gap="none">
-          <AppText variant="strong">{benefit.title}</AppText>
-          <AppText variant="small" color="quiet">
-            {member.name} · {member.memberNo}
-          </AppText>
-          <AppText variant="small" color="quiet">
-            {usedAt && formatDateTime(usedAt)}
-          </AppText>
-        </Column>
-      </Row>
+      <PictureRow picture={<Picture url={member.photoUrl} name={member.name} size={48} round />}>
+        <AppText variant="strong">{benefit.title}</AppText>
+        <AppText variant="small" color="quiet">
+          {member.name} · {member.memberNo}
+        </AppText>
+        <AppText variant="small" color="quiet">
+          {usedAt && formatDateTime(usedAt)}
+        </AppText>
+      </PictureRow>
     </Card>
   );
 }
@@ -43,13 +40,10 @@ function HeldCode({ redemption: { member, benefit, code, status, validUntil } }:
   return (
     <>
       <Card>
-        <Row>
-          <Picture url={member.photoUrl} name={member.name} size={88} round />
-          <Column grow gap="none">
-            <AppText variant="heading">{member.name}</AppText>
-            <AppText color="quiet">{member.memberNo}</AppText>
-          </Column>
-        </Row>
+        <PictureRow picture={<Picture url={member.photoUrl} name={member.name} size={88} round />}>
+          <AppText variant="heading">{member.name}</AppText>
+          <AppText color="quiet">{member.memberNo}</AppText>
+        </PictureRow>
       </Card>
       <Card>
         <AppText variant="heading">{benefit.title}</AppText>

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
-import { Column, Row } from "../../components/Layout";
+import { Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
+import { PictureRow } from "../../components/PictureRow";
 import { formatDate } from "../../format/dates";
 import { formatCity } from "../../format/places";
 import { counted } from "../../format/points";
@@ -16,15 +17,12 @@ export function MemberCard({ member, onPress }: { member: ManagedMember; onPress
   const date = formatDate(card.validUntil);
   return (
     <Card onPress={onPress}>
-      <Row>
-        <Picture url={photoUrl} name={name} size={56} round />
-        <Column grow gap="none">
-          <AppText variant="strong">{name}</AppText>
-          <AppText variant="small" color="quiet">
-            {card.memberNo} · {formatCity(city)}
-          </AppText>
-        </Column>
-      </Row>
+      <PictureRow picture={<Picture url={photoUrl} name={name} size={56} round />}>
+        <AppText variant="strong">{name}</AppText>
+        <AppText variant="small" color="quiet">
+          {card.memberNo} · {formatCity(city)}
+        </AppText>
+      </PictureRow>
       <Row wrap gap="xs">
         <Badge label={t("points.amount", counted(points))} />
         {card.status === "active" ? (

@@ -58,9 +58,11 @@ export function PartnerField({
 }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const cancel = <Button kind="plain" label={t("common.cancel")} onPress={close} />;
 
   function pick(store: Partner) {
-    setOpen(false);
+    close();
     onChange(store);
   }
 
@@ -75,9 +77,8 @@ export function PartnerField({
         <Button kind="secondary" label={t("points.editor.choosePartner")} onPress={() => setOpen(true)} />
       )}
       {open && (
-        <Dialog title={t("points.editor.choosePartner")} onClose={() => setOpen(false)}>
+        <Dialog title={t("points.editor.choosePartner")} footer={cancel} onClose={close}>
           <StoreSearch onPick={pick} />
-          <Button kind="plain" label={t("common.cancel")} onPress={() => setOpen(false)} />
         </Dialog>
       )}
     </Field>

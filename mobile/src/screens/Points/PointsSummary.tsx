@@ -47,16 +47,16 @@ function HowToEarn({ onClose }: { onClose: () => void }) {
     navigation.navigate("NewPost");
   }
 
+  const close = <Button kind="plain" label={t("common.close")} onPress={onClose} />;
   return (
-    <Dialog title={t("points.earning.title")} onClose={onClose}>
+    <Dialog title={t("points.earning.title")} footer={close} onClose={onClose}>
       {AWARD_REASONS.map((reason) => (
         <Line key={reason} label={t(`points.earning.${reason}`, { perDay: AWARDS[reason].perDay })}>
           <Badge tone="good" label={formatChange(AWARDS[reason].points)} />
         </Line>
       ))}
       <AppText color="quiet">{t("points.earning.limits")}</AppText>
-      <Button label={t("points.earning.writePost")} onPress={writePost} />
-      <Button kind="plain" label={t("common.close")} onPress={onClose} />
+      <Button kind="secondary" label={t("points.earning.writePost")} onPress={writePost} />
     </Dialog>
   );
 }
