@@ -24,14 +24,16 @@ test("a buyer finds a product by its Hindi spelling and reaches WhatsApp, and th
   await expect(shown(insights, "1 view · 1 contact tap")).toBeVisible();
 });
 
-test("a buyer browses businesses by category and reports a store", async ({ hub, openApp }) => {
+test("a buyer browses businesses by category, searches a store and reports it", async ({ hub, openApp }) => {
   const { store } = await openPaidStore(hub);
-  await stock(hub, store, ["Ghevar"]);
+  await stock(hub, store, ["Ghevar", ...Array.from({ length: 20 }, (_, index) => `Khakhra ${index}`)]);
   const page = await openApp(await hub.join(), "market");
   await choose(page, "Businesses");
   await choose(page, "Books");
   await press(page, "Look everywhere");
   await press(page, "Arihant Foods");
+  await fill(page, { "Search this store": "ghev" });
+  await expect(shown(page, "Khakhra 19")).toBeHidden();
   await expect(shown(page, "Ghevar")).toBeVisible();
 
   await press(page, "Report this store");
@@ -44,9 +46,14 @@ test("a buyer browses businesses by category and reports a store", async ({ hub,
 test("an owner switches the public page on, and anyone can open it", async ({ hub, openApp }) => {
   const { owner, store } = await openPaidStore(hub);
   await stock(hub, store, ["Ghevar"]);
-  const page = await openApp(owner, "my-store/share");
+  const guest = await openApp(null, `/shop/${store.id}`);
+  await expect(shown(guest, "This store's page is not open")).toBeVisible();
+
+  const page = await openApp(owner, "my-store/share", { permissions: ["clipboard-read", "clipboard-write"] });
   await page.getByRole("switch", { name: "Public store page" }).click();
-  const guest = await openApp(null, await shown(page, "/shop/").innerText());
+  await press(page, "Copy link");
+  await expect(shown(page, "Copied")).toBeVisible();
+  await guest.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await expect(guest.getByRole("heading", { name: "Ghevar" })).toBeVisible();
 
   const [poster] = await Promise.all([page.context().waitForEvent("page"), press(page, "Print a QR poster")]);

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { ok, photo } from "../../backend/tests/support/api";
 import { numberedSheet, openShop } from "../../backend/tests/support/products";
-import { choose, expect, field, fill, pickFiles, press, shown, test } from "../support/fixtures";
+import { addPhotos, choose, expect, field, fill, pickFiles, press, shown, test } from "../support/fixtures";
 
 const csv = (text) => ({ name: "rates.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
 
@@ -105,6 +105,32 @@ test("an owner re-prices, restocks, edits, duplicates, hides and deletes from th
   expect(await products()).toMatchObject([
     { id, priceMinor: 64_000, inStock: false, unit: "1 kg", description: "From the other phone" },
   ]);
+});
+
+test("a new product outlives the app being closed, but not saving or leaving it", async ({ hub, openApp }) => {
+  const { owner, products } = await openShop(hub);
+  const page = await openApp(owner, "my-store/add");
+  await fill(page, { "Product name": "Ghevar", "Price in rupees": "640" });
+  await addPhotos(page);
+  await page.goto("my-store");
+  await press(page, "Add product");
+  await expect(field(page, "Product name")).toHaveValue("Ghevar");
+  await page.getByRole("button", { name: "Save and add another" }).dblclick();
+  await expect(field(page, "Product name")).toHaveValue("");
+  expect(await products()).toMatchObject([{ name: "Ghevar", priceMinor: 64_000, imageUrls: [expect.any(String)] }]);
+
+  await fill(page, { "Product name": "Sev" });
+  await press(page, "Back");
+  await press(page, /^Leave$/);
+  await expect(shown(page, "1 of 1,000 products")).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("draft")))).toEqual([]);
+});
+
+test("a sheet with too many rows is refused in the owner's language", async ({ hub, openApp }) => {
+  const { owner } = await openShop(hub);
+  const page = await openApp(owner, "my-store/import", { locale: "hi-IN" });
+  await pickFiles(page, "फ़ाइल चुनें", csv(numberedSheet(5001)));
+  await expect(page.getByRole("alert")).toContainText("5,000 पंक्तियाँ और 5 MB");
 });
 
 test("a pasted WhatsApp list becomes products, which can be exported", async ({ hub, openApp }) => {

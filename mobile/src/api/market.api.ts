@@ -8,16 +8,17 @@ import { usePages, useRead } from "./hooks";
 export type MarketFilters = Pick<MarketQuery, "q" | "category" | "city">;
 
 /** What was browsed is kept for offline; each thing typed into the search box is not. */
-const browsing = (query: MarketFilters, enabled: boolean) => ({ enabled, keepPrevious: true, saved: query.q === "" });
+const browsing = ({ q }: { q: string }, enabled = true) => ({ enabled, keepPrevious: true, saved: q === "" });
 
 export const useMarketProducts = (query: MarketFilters, enabled: boolean) =>
   usePages(marketEndpoints.search, { query }, browsing(query, enabled));
 export const useBusinesses = (query: MarketFilters, enabled: boolean) =>
   usePages(marketEndpoints.businesses, { query }, browsing(query, enabled));
 
-export const useStorePage = (id: string) => useRead(storeEndpoints.read, { params: { id } });
-export const useStoreShelf = (id: string) => usePages(productEndpoints.list, { params: { id } });
-export const useProductPage = (id: string) => useRead(productEndpoints.read, { params: { id } });
+export const useStorePage = (id: string) => useRead(storeEndpoints.read, { params: { id } }, { saved: true });
+export const useStoreShelf = (id: string, q: string) =>
+  usePages(productEndpoints.list, { params: { id }, query: { q } }, browsing({ q }));
+export const useProductPage = (id: string) => useRead(productEndpoints.read, { params: { id } }, { saved: true });
 
 export const useInsights = (id: string, days: number) =>
   useRead(marketEndpoints.insights, { params: { id }, query: { days } }, { keepPrevious: true, saved: true });

@@ -1,5 +1,6 @@
 import { planEndpoints } from "@hub/contract/plans";
 import { storeEndpoints, type StoreSearch } from "@hub/contract/stores";
+import type { Community } from "@hub/contract/system";
 import { Platform } from "react-native";
 import { useOptionalRead, usePages, useRead, useWrite } from "./hooks";
 import { useCommunity } from "./members.api";
@@ -9,8 +10,14 @@ export const STORE_PATHS = ["/me/store", "/stores", "/market", "/admin/stores"];
 const storeWrite = { refreshes: STORE_PATHS };
 const planWrite = { refreshes: ["/store-plans", "/admin/store-plans"] };
 
-/** Whether this platform offers plans for sale. Undefined until the community's settings have loaded. */
-export const useCanPurchase = () => useCommunity().data?.purchasePlatforms.some((platform) => platform === Platform.OS);
+export const sellsPlansHere = ({ purchasePlatforms }: Community) =>
+  purchasePlatforms.some((platform) => platform === Platform.OS);
+
+/** Undefined until the community's settings have loaded. */
+export function useCanPurchase() {
+  const community = useCommunity().data;
+  return community && sellsPlansHere(community);
+}
 
 /** The plans on offer, cheapest first, in `items`. */
 export const usePlans = () => usePages(planEndpoints.offered, { query: { limit: 100 } }, { saved: true });

@@ -1,9 +1,9 @@
 export const products = {
-  title: "Products",
   add: "Add product",
-  search: "Search your products",
+  search: "Find a product",
   filter: "Products to show",
-  empty: "No products yet. Add your first one, or import your price list.",
+  empty: "No products yet. Add them one by one, or all at once from a list.",
+  importList: "Import a price list",
   noMatch: "No product matches. Try other words or another filter.",
   reprice: "{{price}}: change the price of {{name}}",
   stockSwitch: "In stock: {{name}}",
@@ -62,11 +62,11 @@ export const products = {
   },
   import: {
     open: "Import or export",
-    title: "Import products",
     sheetTitle: "From a sheet",
     sheetIntro:
       "Choose an Excel or CSV file with Name and Price columns. You will see every change before it is saved.",
     chooseFile: "Choose file",
+    tooLarge: "This file is too large. Split it into sheets of at most {{rows}} rows and {{megabytes}} MB.",
     template: "Download a template",
     export: "Export my products",
     paste: "Or paste a price list",
@@ -75,6 +75,7 @@ export const products = {
     previewTitle: "Check the import",
     previewIntro: "Nothing is saved yet. Tap a row to correct it or leave it out.",
     startOver: "Start over",
+    startOverQuestion: "Start over and lose your corrections?",
     toFix: "To fix: {{number}}",
     created: "New: {{number}}",
     updated: "Changed: {{number}}",

@@ -15,11 +15,13 @@ export const treasury = {
     rejectQuestion: "Reject {{amount}} from {{store}}?",
     rejectEffect: "The owner will see your reason. If a different amount arrived, list it under Unmatched money too.",
     rejectAnswer: "Reject payment",
+    rejected: "Rejected. The owner has been told why.",
     reverse: "Reverse",
     reverseQuestion: "Reverse {{amount}} from {{store}}?",
     reverseEffect:
       "This removes what is left of its term, takes back {{points}} points and cancels the receipt. It cannot be undone, and it sends no money back.",
     reverseAnswer: "Reverse payment",
+    reversed: "Reversed. Its receipt is cancelled.",
     confirmedBy: "Confirmed by",
     confirmers: {
       stand_in: "The test provider",

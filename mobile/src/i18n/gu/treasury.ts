@@ -18,11 +18,13 @@ export const treasury: Translated<typeof english.treasury> = {
     rejectQuestion: "{{store}}ની {{amount}}ની ચુકવણી નામંજૂર કરવી છે?",
     rejectEffect: 'માલિકને તમારું કારણ દેખાશે. જો જુદી રકમ આવી હોય, તો તેને "મેળ વગરની રકમ"માં પણ નોંધો.',
     rejectAnswer: "ચુકવણી નામંજૂર કરો",
+    rejected: "નામંજૂર કરી. દુકાનદારને કારણ જણાવ્યું છે.",
     reverse: "રદબાતલ કરો",
     reverseQuestion: "{{store}}ની {{amount}}ની ચુકવણી રદબાતલ કરવી છે?",
     reverseEffect:
       "આનાથી બાકીની મુદત નીકળી જશે, {{points}} પૉઇન્ટ પાછા લેવાશે અને રસીદ રદબાતલ થશે. આ પાછું ફેરવી શકાતું નથી, અને પૈસા આપમેળે પાછા જતા નથી.",
     reverseAnswer: "ચુકવણી રદબાતલ કરો",
+    reversed: "ચુકવણી અને તેની રસીદ રદબાતલ થઈ.",
     confirmedBy: "પુષ્ટિ કરનાર",
     confirmers: {
       stand_in: "અજમાયશી સેવા",

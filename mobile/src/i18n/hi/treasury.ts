@@ -18,11 +18,13 @@ export const treasury: Translated<typeof english.treasury> = {
     rejectQuestion: "{{store}} का {{amount}} का भुगतान अस्वीकार करें?",
     rejectEffect: 'मालिक को आपका कारण दिखेगा। अगर कोई और राशि आई है, तो उसे "बिना मिलान की राशि" में भी दर्ज करें।',
     rejectAnswer: "भुगतान अस्वीकार करें",
+    rejected: "अस्वीकार किया। दुकानदार को कारण बता दिया गया है।",
     reverse: "निरस्त करें",
     reverseQuestion: "{{store}} का {{amount}} का भुगतान निरस्त करें?",
     reverseEffect:
       "इससे बची हुई अवधि हटेगी, {{points}} पॉइंट वापस लिए जाएँगे और रसीद निरस्त होगी। इसे पलटा नहीं जा सकता, और इससे पैसे अपने आप वापस नहीं जाते।",
     reverseAnswer: "भुगतान निरस्त करें",
+    reversed: "भुगतान और उसकी रसीद निरस्त हो गए।",
     confirmedBy: "पुष्टि करने वाले",
     confirmers: {
       stand_in: "परीक्षण सेवा",

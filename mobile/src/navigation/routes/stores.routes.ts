@@ -3,6 +3,7 @@ import type { EventData } from "@hub/contract/notifications";
 import { t } from "i18next";
 import { lazy } from "react";
 import { PAYMENT_PATHS } from "../../api/payments.api";
+import { sellsPlansHere } from "../../api/stores.api";
 import { formatDate } from "../../format/dates";
 import type { EventRule } from "../../live/events";
 import type { Area } from "../area";
@@ -10,7 +11,9 @@ import type { Area } from "../area";
 export type StoresParams = {
   StorePlans: undefined;
   OpenStore: undefined;
+  DescribeStore: { planId: string };
   MyStore: undefined;
+  StoreSettings: undefined;
   EditStore: undefined;
   ChangePlan: undefined;
   Checkout: { planId: string };
@@ -42,13 +45,21 @@ export const storesArea: Area<StoresParams> = {
       path: "store-plans",
       open: true,
       screen: lazy(() => import("../../screens/Stores/StorePlansScreen")),
-      menu: { place: "signIn", label: "stores.plans.title", order: 0 },
+      menu: { place: "signIn", label: "stores.plans.title", order: 0, shownIn: sellsPlansHere },
     },
     OpenStore: { path: "open-store", screen: lazy(() => import("../../screens/Stores/OpenStoreScreen")) },
+    DescribeStore: {
+      path: "open-store/:planId",
+      screen: lazy(() => import("../../screens/Stores/DescribeStoreScreen")),
+    },
     MyStore: {
       path: "my-store",
       screen: lazy(() => import("../../screens/Stores/MyStoreScreen")),
       menu: { place: "me", label: "stores.myStore", order: 20 },
+    },
+    StoreSettings: {
+      path: "my-store/settings",
+      screen: lazy(() => import("../../screens/Stores/StoreSettingsScreen")),
     },
     EditStore: { path: "my-store/details", screen: lazy(() => import("../../screens/Stores/EditStoreScreen")) },
     ChangePlan: { path: "my-store/plan", screen: lazy(() => import("../../screens/Stores/ChangePlanScreen")) },

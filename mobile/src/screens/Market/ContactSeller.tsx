@@ -1,4 +1,3 @@
-import { formatRupees } from "@hub/contract/money";
 import { formatPhone } from "@hub/contract/phone";
 import type { Product } from "@hub/contract/products";
 import { useState } from "react";
@@ -11,6 +10,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { callPhone, openWhatsApp } from "../../device/links";
+import { productWords } from "./product-words";
 
 interface Props {
   store: { id: string; name: string; phone: string };
@@ -22,11 +22,7 @@ export function ContactSeller({ store, product }: Props) {
   const [choosing, setChoosing] = useState(false);
   const community = useCommunity().data?.name ?? "";
   const message = product
-    ? t("market.contact.aboutProduct", {
-        community,
-        product: product.unit ? `${product.name}, ${product.unit}` : product.name,
-        price: formatRupees(product.priceMinor),
-      })
+    ? t("market.contact.aboutProduct", { community, ...productWords(product) })
     : t("market.contact.aboutStore", { community, store: store.name });
 
   function contactBy(open: () => Promise<unknown>) {

@@ -14,8 +14,7 @@ export function Gallery({ name, urls }: { name: string; urls: string[] }) {
   const [width, setWidth] = useState(0);
   const [shown, setShown] = useState(0);
 
-  if (urls.length <= 1)
-    return <Picture url={urls[0]} name={name} full={urls.length > 0} aspectRatio={urls[0] ? 1 : 2} />;
+  if (urls.length <= 1) return urls[0] && <Picture full url={urls[0]} name={name} />;
   return (
     <Column gap="sm">
       <ScrollView

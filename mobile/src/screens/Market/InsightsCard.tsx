@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import ChevronRightIcon from "react-native-heroicons/outline/ChevronRightIcon";
 import { useInsights } from "../../api/market.api";
 import { AppText } from "../../components/AppText";
-import { BarChart } from "../../components/BarChart";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
 import { QueryState } from "../../components/QueryState";
-import { formatDay } from "../../format/dates";
 import { useAppNavigation } from "../../navigation/hooks";
 import { colors } from "../../theme/colors";
+import { groupedCount } from "../Stores/plan-words";
 
 export const USUAL_PERIOD_DAYS = 14;
 
@@ -18,24 +17,13 @@ export function Totals({ insights }: { insights: Insights }) {
   return (["views", "contacts"] as const).map((measure) => (
     <Column key={measure} grow gap="none">
       <AppText role="none" variant="heading">
-        {insights[measure]}
+        {groupedCount(insights[measure])}
       </AppText>
       <AppText variant="small" color="quiet">
         {t(`market.insights.totals.${measure}`, { days: insights.days.length })}
       </AppText>
     </Column>
   ));
-}
-
-export function DailyChart({ insights, measure }: { insights: Insights; measure: "views" | "contacts" }) {
-  const { t } = useTranslation();
-  return (
-    <BarChart
-      title={t(`market.insights.daily.${measure}`)}
-      color={measure === "views" ? "coral" : "good"}
-      bars={insights.days.map((day) => ({ label: formatDay(day.date), value: day[measure] }))}
-    />
-  );
 }
 
 export function InsightsCard({ storeId }: { storeId: string }) {
@@ -49,7 +37,6 @@ export function InsightsCard({ storeId }: { storeId: string }) {
             <Totals insights={insights} />
             <ChevronRightIcon color={colors.quiet} size={18} />
           </Row>
-          {insights.views > 0 && <DailyChart insights={insights} measure="views" />}
         </Card>
       )}
     </QueryState>

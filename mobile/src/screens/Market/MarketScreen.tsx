@@ -45,6 +45,7 @@ export default function MarketScreen() {
         value={filters.category}
         onChange={(category) => change({ category })}
       />
+      {view === "businesses" && filters.q === "" && <OpenStoreInvitation />}
     </Column>
   );
 
@@ -55,7 +56,6 @@ export default function MarketScreen() {
   ) : (
     t(filters.q ? "market.noMatch" : `market.none.${view}`, { text: filters.q })
   );
-  const shared = { header, empty, footer: <OpenStoreInvitation /> };
 
   return (
     <Screen
@@ -67,9 +67,14 @@ export default function MarketScreen() {
         <SearchField label={t(`market.search.${view}`)} onSearch={(q) => change({ q })} />
       </Column>
       {view === "products" ? (
-        <ProductGrid pages={products} {...shared} />
+        <ProductGrid pages={products} header={header} empty={empty} footer={<OpenStoreInvitation />} />
       ) : (
-        <PagedList pages={businesses} renderItem={(business) => <BusinessCard business={business} />} {...shared} />
+        <PagedList
+          pages={businesses}
+          header={header}
+          empty={empty}
+          renderItem={(business) => <BusinessCard business={business} />}
+        />
       )}
     </Screen>
   );

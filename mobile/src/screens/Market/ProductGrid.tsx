@@ -9,7 +9,8 @@ import { Column } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
 import { Picture } from "../../components/Picture";
 import { useAppNavigation } from "../../navigation/hooks";
-import { space } from "../../theme/metrics";
+import { COLUMN_WIDTH, space } from "../../theme/metrics";
+import { useTextGrowth } from "../../theme/typography";
 import { Price } from "./Price";
 
 const NARROWEST_TILE = 120;
@@ -28,8 +29,8 @@ function ProductTile({ product }: { product: Tile }) {
           {product.name}
         </AppText>
         <Price {...product} />
-        {!product.inStock && <Badge tone="waiting" label={t("market.outOfStock")} />}
-        {product.hidden && <Badge label={t("market.hidden")} />}
+        {!product.inStock && <Badge tone="waiting" label={t("products.states.outOfStock")} />}
+        {product.hidden && <Badge label={t("products.states.hidden")} />}
         {product.store && (
           <AppText variant="small" color="quiet" numberOfLines={1}>
             {product.store.name}
@@ -41,8 +42,8 @@ function ProductTile({ product }: { product: Tile }) {
 }
 
 export function ProductGrid(props: Omit<ComponentProps<typeof PagedList<Tile>>, "renderItem" | "columns">) {
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width >= 2 * NARROWEST_TILE * fontScale ? 2 : 1;
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const columns = width >= 2 * NARROWEST_TILE * useTextGrowth() ? 2 : 1;
   return <PagedList {...props} columns={columns} renderItem={(product) => <ProductTile product={product} />} />;
 }
 

@@ -1,8 +1,7 @@
 import type { OwnStore } from "@hub/contract/stores";
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { useShareLink } from "../../api/market.api";
-import { useEditStore, useMyStore } from "../../api/stores.api";
+import { useEditStore } from "../../api/stores.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -13,75 +12,59 @@ import { Empty, QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SwitchRow } from "../../components/SwitchRow";
 import { openLink, openWhatsApp } from "../../device/links";
-import { useAppNavigation } from "../../navigation/hooks";
-import { showToast } from "../../store/toast.store";
+import { copyText } from "../Stores/copy-text";
+import { WithMyStore } from "../Stores/StoreGates";
 
-function WaysToShare({ store, url }: { store: OwnStore; url: string }) {
+function LinkCard({ name, url }: { name: string; url: string }) {
   const { t } = useTranslation();
-  const copy = async () => showToast(t((await setStringAsync(url)) ? "market.share.copied" : "common.unexpected"));
   return (
-    <>
-      <Card>
-        <QrCode value={url} label={t("market.share.qr")} />
-        <AppText variant="small" color="quiet" centered selectable>
-          {url}
-        </AppText>
-        <Row wrap gap="sm">
-          <Button grow kind="secondary" label={t("market.share.copy")} onPress={copy} />
-          <Button grow kind="secondary" label={t("market.share.open")} onPress={() => openLink(url)} />
-        </Row>
-      </Card>
-      <Button
-        label={t("market.share.whatsApp")}
-        onPress={() => openWhatsApp("", t("market.share.message", { store: store.name, url }))}
-      />
+    <Card>
+      <AppText variant="strong" centered>
+        {name}
+      </AppText>
+      <QrCode value={url} label={t("market.share.qr")} />
+      <Row wrap gap="sm">
+        <Button grow kind="secondary" label={t("market.share.copy")} onPress={() => copyText(url)} />
+        <Button grow kind="secondary" label={t("market.share.open")} onPress={() => openLink(url)} />
+      </Row>
       <Button kind="secondary" label={t("market.share.poster")} onPress={() => openLink(`${url}/poster`)} />
-    </>
+    </Card>
   );
 }
 
-function Sharing({ store }: { store: OwnStore }) {
+function Sharing({ store: { id, name, shared, status } }: { store: OwnStore }) {
   const { t } = useTranslation();
   const edit = useEditStore();
-  const link = useShareLink(store.id);
+  const link = useShareLink(id);
+  const url = link.data?.url;
+  const footer = shared && status === "active" && url && (
+    <Button
+      label={t("market.share.whatsApp")}
+      onPress={() => openWhatsApp("", t("market.share.message", { store: name, url }))}
+    />
+  );
   return (
-    <>
+    <Screen title={t("stores.shareStore")} footer={footer}>
       <Card>
         <SwitchRow
           writes
           label={t("market.share.switch")}
           hint={t("market.share.hint")}
-          value={store.shared}
-          onChange={(shared) => edit.fire({ params: { id: store.id }, body: { shared } })}
+          value={shared}
+          onChange={(wanted) => edit.fire({ params: { id }, body: { shared: wanted } })}
         />
       </Card>
-      {store.status !== "active" && <Notice tone="waiting" text={t("market.share.notActive")} />}
-      {store.shared ? (
-        <QueryState query={link}>{({ url }) => <WaysToShare store={store} url={url} />}</QueryState>
+      {status !== "active" && <Notice tone="waiting" text={t("market.share.notActive")} />}
+      {shared ? (
+        <QueryState query={link}>{(loaded) => <LinkCard name={name} url={loaded.url} />}</QueryState>
       ) : (
         <Empty text={t("market.share.off")} />
       )}
-    </>
+    </Screen>
   );
 }
 
 export default function ShareStoreScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const myStore = useMyStore();
-  return (
-    <Screen title={t("market.share.title")}>
-      <QueryState query={myStore}>
-        {(store) =>
-          store ? (
-            <Sharing store={store} />
-          ) : (
-            <Empty text={t("market.share.noStore")}>
-              <Button label={t("market.invitation.open")} onPress={() => navigation.navigate("OpenStore")} />
-            </Empty>
-          )
-        }
-      </QueryState>
-    </Screen>
-  );
+  return <WithMyStore title={t("stores.shareStore")}>{(store) => <Sharing store={store} />}</WithMyStore>;
 }

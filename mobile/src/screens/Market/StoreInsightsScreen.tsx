@@ -3,16 +3,29 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useInsights } from "../../api/market.api";
 import { AppText } from "../../components/AppText";
+import { BarChart } from "../../components/BarChart";
 import { Card } from "../../components/Card";
 import { Choices } from "../../components/Chips";
 import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
+import { formatDay } from "../../format/dates";
 import { useParams } from "../../navigation/hooks";
-import { DailyChart, Totals, USUAL_PERIOD_DAYS } from "./InsightsCard";
+import { Totals, USUAL_PERIOD_DAYS } from "./InsightsCard";
 
 const PERIODS = [7, USUAL_PERIOD_DAYS, 30];
+
+function DailyChart({ insights, measure }: { insights: Insights; measure: "views" | "contacts" }) {
+  const { t } = useTranslation();
+  return (
+    <BarChart
+      title={t(`market.insights.daily.${measure}`)}
+      color={measure === "views" ? "coral" : "good"}
+      bars={insights.days.map((day) => ({ label: formatDay(day.date), value: day[measure] }))}
+    />
+  );
+}
 
 function TopProducts({ products }: { products: Insights["topProducts"] }) {
   const { t } = useTranslation();

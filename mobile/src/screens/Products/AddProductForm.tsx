@@ -1,7 +1,10 @@
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useCreateProduct } from "../../api/products.api";
 import { Button } from "../../components/Button";
+import { Row } from "../../components/Layout";
 import { Screen } from "../../components/Screen";
+import { useDraft } from "../../forms/use-draft";
 import { useSchemaForm } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
 import { showToast } from "../../store/toast.store";
@@ -11,18 +14,25 @@ import { ProductFields, productForm, typedProduct, withUploadedPhotos, type Type
 interface Props {
   title: string;
   storeId: string;
+  draftName: string;
   initial?: TypedProduct;
 }
 
-export function AddProductForm({ title, storeId, initial = typedProduct() }: Props) {
+export function AddProductForm({ title, storeId, draftName, initial = typedProduct() }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(productForm, initial);
   const create = useCreateProduct();
   const leave = useLeaveGuard(form.edited);
+  const discardDraft = useDraft(draftName, form);
+
+  // The draft is for a phone that closes the app while its camera is open. An owner who leaves has been asked.
+  const onLeft = useEffectEvent(discardDraft);
+  useEffect(() => () => void onLeft(), []);
 
   const saveThen = (next: () => void) =>
     form.submit(async (values) => {
       const { name } = await create.run({ params: { id: storeId }, body: await withUploadedPhotos(values) });
+      await discardDraft();
       showToast(t("products.form.added", { name }));
       next();
     });
@@ -36,14 +46,17 @@ export function AddProductForm({ title, storeId, initial = typedProduct() }: Pro
   const footer = (
     <>
       <ProductFailure error={form.failure} />
-      <Button writes label={t("common.save")} busy={form.busy} onPress={saveThen(leave)} />
-      <Button
-        writes
-        kind="plain"
-        label={t("products.form.saveAndAdd")}
-        disabled={form.busy}
-        onPress={saveThen(startAnother)}
-      />
+      <Row wrap gap="sm">
+        <Button
+          grow
+          writes
+          kind="secondary"
+          label={t("products.form.saveAndAdd")}
+          disabled={form.busy}
+          onPress={saveThen(startAnother)}
+        />
+        <Button grow writes label={t("common.save")} busy={form.busy} onPress={saveThen(leave)} />
+      </Row>
     </>
   );
   return (

@@ -11,7 +11,12 @@ export default function CopyProductScreen() {
   return (
     <QueryScreen title={title} query={useOwnProduct(useParams<"CopyProduct">().id)}>
       {(product) => (
-        <AddProductForm title={title} storeId={product.storeId} initial={{ ...typedProduct(product), sku: "" }} />
+        <AddProductForm
+          title={title}
+          storeId={product.storeId}
+          draftName={`copy.${product.id}`}
+          initial={{ ...typedProduct(product), sku: "" }}
+        />
       )}
     </QueryScreen>
   );

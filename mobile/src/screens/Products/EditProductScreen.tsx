@@ -1,13 +1,17 @@
 import type { Product } from "@hub/contract/products";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import DocumentDuplicateIcon from "react-native-heroicons/outline/DocumentDuplicateIcon";
+import TrashIcon from "react-native-heroicons/outline/TrashIcon";
 import { useDeleteProduct, useOwnProduct, useUpdateProduct } from "../../api/products.api";
 import { Button } from "../../components/Button";
+import { Row } from "../../components/Layout";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
 import { changesOf, useSchemaForm } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
 import { useAppNavigation, useParams } from "../../navigation/hooks";
+import { showToast } from "../../store/toast.store";
 import { confirmDeleting } from "./BulkActions";
 import { ProductFailure } from "./LimitNotice";
 import { ProductFields, productForm, typedProduct, withUploadedPhotos } from "./ProductFields";
@@ -24,11 +28,16 @@ function ProductEditor({ product }: { product: Product }) {
 
   const save = form.submit(async (values) => {
     await update.run({ params, body: changesOf(opened, await withUploadedPhotos(values)) });
+    showToast(t("common.saved"));
     leave();
   });
 
   async function deleteProduct() {
-    if (await confirmDeleting(1)) remove.fire({ params }, () => leave());
+    if (!(await confirmDeleting(1))) return;
+    remove.fire({ params }, () => {
+      showToast(t("products.deleted", { count: 1 }));
+      leave(() => navigation.popTo("MyStore"));
+    });
   }
 
   const footer = (
@@ -40,12 +49,24 @@ function ProductEditor({ product }: { product: Product }) {
   return (
     <Screen title={t("products.form.editTitle")} footer={footer}>
       <ProductFields control={form.control} />
-      <Button
-        kind="secondary"
-        label={t("products.form.duplicate")}
-        onPress={() => navigation.replace("CopyProduct", params)}
-      />
-      <Button writes kind="danger" label={t("common.delete")} busy={remove.busy} onPress={deleteProduct} />
+      <Row wrap gap="sm">
+        <Button
+          grow
+          icon={DocumentDuplicateIcon}
+          kind="secondary"
+          label={t("products.form.duplicate")}
+          onPress={() => navigation.replace("CopyProduct", params)}
+        />
+        <Button
+          grow
+          writes
+          kind="danger"
+          icon={TrashIcon}
+          label={t("common.delete")}
+          busy={remove.busy}
+          onPress={deleteProduct}
+        />
+      </Row>
     </Screen>
   );
 }

@@ -66,6 +66,15 @@ export function ImportPreview({ storeId, draft, result, onChange, onImported }: 
     }, setFailure);
   }
 
+  async function startOver() {
+    const question = {
+      title: t("products.import.startOverQuestion"),
+      confirmLabel: t("products.import.startOver"),
+      destructive: true,
+    };
+    if (draft.fixes.length === 0 || (await confirm(question))) onChange(undefined);
+  }
+
   const latest = useRef(draft);
   useEffect(() => void (latest.current = draft), [draft]);
   const { mutateAsync: previewAgain } = previewer;
@@ -82,9 +91,9 @@ export function ImportPreview({ storeId, draft, result, onChange, onImported }: 
     <>
       <Row wrap gap="sm">
         {errors.length > 0 && <Badge tone="danger" label={t("products.import.toFix", { number: errors.length })} />}
-        <Badge tone="good" label={t("products.import.created", { number: created })} />
-        <Badge tone="waiting" label={t("products.import.updated", { number: updated })} />
-        <Badge label={t("products.import.unchanged", { number: unchanged })} />
+        {created > 0 && <Badge tone="good" label={t("products.import.created", { number: created })} />}
+        {updated > 0 && <Badge tone="waiting" label={t("products.import.updated", { number: updated })} />}
+        {unchanged > 0 && <Badge label={t("products.import.unchanged", { number: unchanged })} />}
       </Row>
       <AppText color="quiet">{t("products.import.previewIntro")}</AppText>
       {ignoredColumns.length > 0 && (
@@ -112,7 +121,7 @@ export function ImportPreview({ storeId, draft, result, onChange, onImported }: 
       list
       title={t("products.import.previewTitle")}
       footer={footer}
-      action={<Button kind="plain" label={t("products.import.startOver")} onPress={() => onChange(undefined)} />}
+      action={<Button kind="plain" label={t("products.import.startOver")} onPress={startOver} />}
     >
       <PagedList
         pages={{ data: result, items: rows, error: null, isFetching: false, refetch }}

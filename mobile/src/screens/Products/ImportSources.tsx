@@ -1,13 +1,13 @@
+import { problem } from "@hub/contract/problems";
 import { MAX_PASTED_CHARACTERS, MAX_SHEET_BYTES } from "@hub/contract/product-sheets";
 import { useTranslation } from "react-i18next";
+import ArrowDownTrayIcon from "react-native-heroicons/outline/ArrowDownTrayIcon";
 import { useProductExport, useSheetTemplate, type ImportSource } from "../../api/products.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { TextField } from "../../components/TextField";
 import { pickDocument } from "../../device/pick-document";
-import { problem } from "@hub/contract/problems";
-import { showToast } from "../../store/toast.store";
 
 interface Props {
   storeId: string;
@@ -15,9 +15,10 @@ interface Props {
   onType: (text: string) => void;
   busy: boolean;
   onChoose: (source: ImportSource) => void;
+  onTooLarge: () => void;
 }
 
-export function ImportSources({ storeId, text, onType, busy, onChoose }: Props) {
+export function ImportSources({ storeId, text, onType, busy, onChoose, onTooLarge }: Props) {
   const { t } = useTranslation();
   const template = useSheetTemplate();
   const everything = useProductExport();
@@ -28,7 +29,7 @@ export function ImportSources({ storeId, text, onType, busy, onChoose }: Props) 
     const picked = await pickDocument(["*/*"]);
     if (!picked) return;
     const { size = 0, ...file } = picked;
-    if (size > MAX_SHEET_BYTES) showToast(t("errors.TOO_LARGE", { limit: `${MAX_SHEET_BYTES / 1024 / 1024} MB` }));
+    if (size > MAX_SHEET_BYTES) onTooLarge();
     else onChoose({ file });
   }
 
@@ -44,17 +45,11 @@ export function ImportSources({ storeId, text, onType, busy, onChoose }: Props) 
           busy={template.busy}
           onPress={() => template.save({}, "product-template.csv")}
         />
-        <Button
-          kind="plain"
-          label={t("products.import.export")}
-          busy={everything.busy}
-          onPress={() => everything.save({ params: { id: storeId } }, "products.csv")}
-        />
       </Card>
       <Card>
         <TextField
           multiline
-          numberOfLines={6}
+          numberOfLines={4}
           label={t("products.import.paste")}
           hint={t("products.import.pasteHint")}
           problem={isTooLong ? problem("tooLong", MAX_PASTED_CHARACTERS) : undefined}
@@ -69,6 +64,13 @@ export function ImportSources({ storeId, text, onType, busy, onChoose }: Props) 
           onPress={() => onChoose({ text })}
         />
       </Card>
+      <Button
+        kind="secondary"
+        icon={ArrowDownTrayIcon}
+        label={t("products.import.export")}
+        busy={everything.busy}
+        onPress={() => everything.save({ params: { id: storeId } }, "products.csv")}
+      />
     </>
   );
 }

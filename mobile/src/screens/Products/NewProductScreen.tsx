@@ -5,5 +5,9 @@ import { AddProductForm } from "./AddProductForm";
 export default function NewProductScreen() {
   const { t } = useTranslation();
   const title = t("products.add");
-  return <WithMyStore title={title}>{(store) => <AddProductForm title={title} storeId={store.id} />}</WithMyStore>;
+  return (
+    <WithMyStore title={title}>
+      {(store) => <AddProductForm title={title} storeId={store.id} draftName="product" />}
+    </WithMyStore>
+  );
 }

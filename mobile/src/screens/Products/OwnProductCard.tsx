@@ -3,10 +3,8 @@ import type { Product } from "@hub/contract/products";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import CheckCircleIcon from "react-native-heroicons/outline/CheckCircleIcon";
 import ChevronRightIcon from "react-native-heroicons/outline/ChevronRightIcon";
 import PencilIcon from "react-native-heroicons/outline/PencilIcon";
-import PlusCircleIcon from "react-native-heroicons/outline/PlusCircleIcon";
 import { showInLists, useQuickEdit } from "../../api/products.api";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
@@ -19,6 +17,7 @@ import { Tappable } from "../../components/Tappable";
 import { useAppNavigation } from "../../navigation/hooks";
 import { colors } from "../../theme/colors";
 import { space, TOUCH_TARGET } from "../../theme/metrics";
+import { ChoiceMark } from "../Stores/ChoiceMark";
 
 function Summary({ product, details, mark }: { product: Product; details: (string | null)[]; mark: ReactNode }) {
   const { t } = useTranslation();
@@ -63,7 +62,7 @@ export const OwnProductCard = memo(function OwnProductCard({
           mark={<ChevronRightIcon color={colors.quiet} size={18} />}
         />
       </Tappable>
-      <Row wrap spread gap="xs">
+      <Row wrap spread gap="xs" style={styles.controls}>
         <Button
           writes
           kind="plain"
@@ -97,18 +96,17 @@ export const ProductChoice = memo(function ProductChoice({ product, chosen, onTo
     product.unit,
     product.inStock ? null : t("products.states.outOfStock"),
   ];
-  const Mark = chosen ? CheckCircleIcon : PlusCircleIcon;
   return (
     <Tappable role="checkbox" aria-checked={chosen} onPress={() => onToggle(product.id)}>
       <Card look={chosen ? "selected" : "plain"}>
-        <Summary
-          product={product}
-          details={details}
-          mark={<Mark color={chosen ? colors.action : colors.fieldBorder} size={28} />}
-        />
+        <Summary product={product} details={details} mark={<ChoiceMark chosen={chosen} />} />
       </Card>
     </Tappable>
   );
 });
 
-const styles = StyleSheet.create({ card: { gap: 0, padding: space.md, paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: space.md, paddingBottom: 0 },
+  // Undoes the plain button's padding, so that its icon lines up with the photo.
+  controls: { marginLeft: -space.md },
+});

@@ -1,9 +1,7 @@
 import type { Product } from "@hub/contract/products";
 import { useTranslation } from "react-i18next";
 import { showInLists, useQuickEdit } from "../../api/products.api";
-import { Button } from "../../components/Button";
-import { Dialog } from "../../components/Dialog";
-import { ErrorNotice } from "../../components/Notice";
+import { FormDialog } from "../../forms/FormDialog";
 import { FormText } from "../../forms/FormFields";
 import { changesOf, useSchemaForm } from "../../forms/use-form";
 import { priceForm, typedPrices } from "./ProductFields";
@@ -19,7 +17,7 @@ export function PriceDialog({ product, onClose }: { product: Product; onClose: (
   });
 
   return (
-    <Dialog title={product.name} onClose={onClose}>
+    <FormDialog title={product.name} form={form} onSave={save} onClose={onClose}>
       <FormText
         control={form.control}
         name="priceMinor"
@@ -30,9 +28,6 @@ export function PriceDialog({ product, onClose }: { product: Product; onClose: (
         onSubmitEditing={save}
       />
       <FormText control={form.control} name="mrpMinor" label={t("products.form.mrp")} inputMode="decimal" />
-      <ErrorNotice error={form.failure} />
-      <Button writes label={t("common.save")} busy={form.busy} onPress={save} />
-      <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

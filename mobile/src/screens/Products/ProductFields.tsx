@@ -4,9 +4,12 @@ import { problem } from "@hub/contract/problems";
 import { MAX_PRODUCT_PHOTOS, mrpCoversPrice, productText, type Product } from "@hub/contract/products";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
+import { Column, Row } from "../../components/Layout";
 import { FormPhotos, FormSwitch, FormText } from "../../forms/FormFields";
 import { photosField, uploadPhotos } from "../../forms/photo-uploads";
+import { useTextGrowth } from "../../theme/typography";
 
 const prices = z.object({ priceMinor: typedRupees, mrpMinor: blankAsNull(typedRupees) });
 const MRP_RULE = { error: problem("mrpBelowPrice"), path: ["mrpMinor"] };
@@ -41,12 +44,28 @@ export const withUploadedPhotos = async (values: ValidProduct) => ({
   imageUrls: await uploadPhotos(values.imageUrls, "product"),
 });
 
+const NARROWEST_PRICE = 140;
+
 export function ProductFields({ control }: { control: Control<TypedProduct, unknown, ValidProduct> }) {
   const { t } = useTranslation();
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_PRICE * useTextGrowth() };
   return (
     <>
+      <FormPhotos
+        control={control}
+        name="imageUrls"
+        label={t("products.form.photos", { max: MAX_PRODUCT_PHOTOS })}
+        max={MAX_PRODUCT_PHOTOS}
+      />
       <FormText control={control} name="name" label={t("products.form.name")} />
-      <FormText control={control} name="priceMinor" label={t("products.form.price")} inputMode="decimal" />
+      <Row wrap style={styles.prices}>
+        <Column style={half}>
+          <FormText control={control} name="priceMinor" label={t("products.form.price")} inputMode="decimal" />
+        </Column>
+        <Column style={half}>
+          <FormText control={control} name="mrpMinor" label={t("products.form.mrp")} inputMode="decimal" />
+        </Column>
+      </Row>
       <FormText
         control={control}
         name="unit"
@@ -54,13 +73,6 @@ export function ProductFields({ control }: { control: Control<TypedProduct, unkn
         hint={t("products.form.unitHint")}
         autoCapitalize="none"
       />
-      <FormPhotos
-        control={control}
-        name="imageUrls"
-        label={t("products.form.photos", { max: MAX_PRODUCT_PHOTOS })}
-        max={MAX_PRODUCT_PHOTOS}
-      />
-      <FormText control={control} name="mrpMinor" label={t("products.form.mrp")} inputMode="decimal" />
       <FormText control={control} name="description" label={t("products.form.description")} multiline />
       <FormText
         control={control}
@@ -80,3 +92,5 @@ export function ProductFields({ control }: { control: Control<TypedProduct, unkn
     </>
   );
 }
+
+const styles = StyleSheet.create({ prices: { alignItems: "flex-start" } });

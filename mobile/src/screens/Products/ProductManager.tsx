@@ -1,25 +1,30 @@
 import { MAX_SELECTED_PRODUCTS, PRODUCT_FILTERS, type Product, type ProductFilter } from "@hub/contract/products";
 import type { OwnStore } from "@hub/contract/stores";
+import { usePreventRemove } from "@react-navigation/native";
 import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useOwnProducts } from "../../api/products.api";
-import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Chip, Choices } from "../../components/Chips";
-import { Row } from "../../components/Layout";
+import { Column, Row } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
+import { Empty } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SearchField } from "../../components/SearchField";
 import { useAppNavigation } from "../../navigation/hooks";
+import { useTextGrowth } from "../../theme/typography";
 import { BulkActions } from "./BulkActions";
 import { LimitNotice } from "./LimitNotice";
 import { OwnProductCard, ProductChoice } from "./OwnProductCard";
 import { PriceDialog } from "./PriceDialog";
 
+const NARROWEST_SEARCH = 160;
+
 /** The whole "My store" screen: `header` scrolls above the owner's products. */
 export function ProductManager({ store, header }: { store: OwnStore; header: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const growth = useTextGrowth();
   const [q, setQ] = useState("");
   const [filter, setFilter] = useState<ProductFilter>("all");
   // Null until the owner starts selecting.
@@ -35,6 +40,8 @@ export function ProductManager({ store, header }: { store: OwnStore; header: Rea
     [],
   );
 
+  usePreventRemove(chosen !== null, () => setChosen(null));
+
   async function chooseAll() {
     let list: Pick<typeof pages, "data" | "hasNextPage" | "isError"> = pages;
     while (list.hasNextPage && !list.isError) list = await pages.fetchNextPage();
@@ -44,19 +51,19 @@ export function ProductManager({ store, header }: { store: OwnStore; header: Rea
 
   const tools = (
     <>
-      {header}
-      <Row wrap spread>
-        <AppText variant="heading">{t("products.title")}</AppText>
-        {store.productCount > 0 && (
-          <Row wrap gap="sm">
-            {chosen && <Chip label={t("products.selectAll")} onPress={chooseAll} />}
-            {!chosen && <Chip label={t("products.select")} onPress={() => setChosen([])} />}
-          </Row>
-        )}
-      </Row>
+      {!chosen && header}
       {(store.productCount > 0 || isNarrowed) && (
         <>
-          <SearchField label={t("products.search")} onSearch={setQ} />
+          <Row wrap gap="sm">
+            <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_SEARCH * growth }}>
+              <SearchField label={t("products.search")} onSearch={setQ} />
+            </Column>
+            {chosen ? (
+              <Chip label={t("products.selectAll")} onPress={chooseAll} />
+            ) : (
+              <Chip label={t("products.select")} onPress={() => setChosen([])} />
+            )}
+          </Row>
           <Choices
             scrolls
             label={t("products.filter")}
@@ -67,6 +74,12 @@ export function ProductManager({ store, header }: { store: OwnStore; header: Rea
         </>
       )}
     </>
+  );
+
+  const firstStep = (
+    <Empty text={t("products.empty")}>
+      <Button kind="secondary" label={t("products.importList")} onPress={() => navigation.navigate("ImportProducts")} />
+    </Empty>
   );
 
   const footer = chosen ? (
@@ -92,7 +105,7 @@ export function ProductManager({ store, header }: { store: OwnStore; header: Rea
         pages={pages}
         header={tools}
         extraData={chosen}
-        empty={t(isNarrowed ? "products.noMatch" : "products.empty")}
+        empty={isNarrowed ? t("products.noMatch") : firstStep}
         renderItem={(product) =>
           chosen ? (
             <ProductChoice product={product} chosen={chosen.includes(product.id)} onToggle={toggle} />

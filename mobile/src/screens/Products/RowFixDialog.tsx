@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { describeProblem } from "../../api/failure";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
-import { Dialog } from "../../components/Dialog";
-import { ErrorNotice, Notice } from "../../components/Notice";
+import { Notice } from "../../components/Notice";
 import { TextField } from "../../components/TextField";
+import { FormDialog } from "../../forms/FormDialog";
 
 const ALWAYS_OFFERED = ["name", "price", "unit"];
 
@@ -28,7 +28,13 @@ export function RowFixDialog({ row, error, onFix, onClose, busy, failure }: Prop
   );
 
   return (
-    <Dialog title={t("products.import.row", { number: row.row })} onClose={onClose}>
+    <FormDialog
+      form={{ busy, failure }}
+      saveLabel={t("products.import.useRow")}
+      onSave={() => onFix(edits)}
+      title={t("products.import.row", { number: row.row })}
+      onClose={onClose}
+    >
       {row.line && <AppText color="quiet">{row.line}</AppText>}
       {error && !error.column && <Notice tone="danger" text={describeProblem(error.problem)} />}
       {columns.map((column) => (
@@ -42,8 +48,6 @@ export function RowFixDialog({ row, error, onFix, onClose, busy, failure }: Prop
           onChange={(typed) => setEdits({ ...edits, [column]: typed })}
         />
       ))}
-      <ErrorNotice error={failure} />
-      <Button writes label={t("products.import.useRow")} busy={busy} onPress={() => onFix(edits)} />
       <Button
         writes
         kind="secondary"
@@ -51,7 +55,6 @@ export function RowFixDialog({ row, error, onFix, onClose, busy, failure }: Prop
         disabled={busy}
         onPress={() => onFix(null)}
       />
-      <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -5,7 +5,8 @@ import { useEditStore } from "../../api/stores.api";
 import { FormScreen } from "../../forms/FormScreen";
 import { changesOf } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
-import { Guidelines, StoreFields, useStoreForm, withUploadedLogo } from "./StoreFields";
+import { showToast } from "../../store/toast.store";
+import { StoreFields, useStoreForm, withUploadedLogo } from "./StoreFields";
 import { WithMyStore } from "./StoreGates";
 
 function StoreEditor({ store }: { store: OwnStore }) {
@@ -17,13 +18,13 @@ function StoreEditor({ store }: { store: OwnStore }) {
 
   const save = form.submit(async (values) => {
     await edit.run({ params: { id: opened.id }, body: changesOf(opened, await withUploadedLogo(values)) });
+    showToast(t("common.saved"));
     leave();
   });
 
   return (
     <FormScreen title={t("stores.editDetails")} form={form} onSave={save}>
       <StoreFields control={form.control} />
-      <Guidelines />
     </FormScreen>
   );
 }

@@ -2,19 +2,25 @@ import { referenceInput, type Payment } from "@hub/contract/payments";
 import { AWARDS } from "@hub/contract/points";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import CheckCircleIcon from "react-native-heroicons/outline/CheckCircleIcon";
 import { usePayment, useSubmitReference } from "../../api/payments.api";
-import { useCanPurchase } from "../../api/stores.api";
+import { useCanPurchase, useMyStore } from "../../api/stores.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
+import { formatDate } from "../../format/dates";
 import { FormText } from "../../forms/FormFields";
 import { FormScreen } from "../../forms/FormScreen";
 import { useSchemaForm } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
 import { useAppNavigation, useParams } from "../../navigation/hooks";
+import { colors } from "../../theme/colors";
+import { space } from "../../theme/metrics";
 import { describeEnding } from "./payment-words";
 import { PaymentFacts, ReceiptButton } from "./PaymentFacts";
 import { WherePlansAreSold } from "./StoreGates";
@@ -50,6 +56,25 @@ function ReferenceForm({ payment, onSent }: { payment: Payment; onSent: () => vo
   );
 }
 
+function Thanks() {
+  const { t } = useTranslation();
+  const store = useMyStore().data;
+  return (
+    <Column gap="xs" style={styles.thanks}>
+      <CheckCircleIcon color={colors.good} size={64} />
+      <AppText variant="title" centered>
+        {t("stores.payment.received")}
+      </AppText>
+      {store?.status === "active" && store.expiresAt && (
+        <AppText centered>{t("stores.payment.openUntil", { date: formatDate(store.expiresAt) })}</AppText>
+      )}
+      <AppText color="quiet" centered>
+        {t("stores.payment.thanks", { points: AWARDS.renewal.points })}
+      </AppText>
+    </Column>
+  );
+}
+
 function PaymentOutcome({ payment, onCorrect }: { payment: Payment; onCorrect: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -67,9 +92,7 @@ function PaymentOutcome({ payment, onCorrect }: { payment: Payment; onCorrect: (
   return (
     <Screen title={t("stores.checkout.title")} footer={footer}>
       {status === "in_review" && <Notice tone="waiting" text={t("stores.payment.waiting")} />}
-      {status === "succeeded" && (
-        <Notice tone="good" text={t("stores.payment.thanks", { points: AWARDS.renewal.points })} />
-      )}
+      {status === "succeeded" && <Thanks />}
       {ending && <Notice tone="danger" text={ending} />}
       {canRetry && payment.method === "upi" && <AppText>{t("stores.payment.dontPayTwice")}</AppText>}
       <Card>
@@ -96,3 +119,5 @@ export default function PaymentScreen() {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ thanks: { alignItems: "center", paddingBottom: space.sm } });

@@ -1,5 +1,6 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePlans } from "../../api/stores.api";
+import type { usePlans } from "../../api/stores.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Column } from "../../components/Layout";
@@ -9,20 +10,23 @@ import { Tappable } from "../../components/Tappable";
 import { PlanCard } from "./PlanCard";
 import { StepHeader } from "./StepHeader";
 
-interface Choice {
-  chosenId?: string;
+interface Offer {
+  plans: ReturnType<typeof usePlans>;
   /** The plan that the store has now. */
   currentId?: string;
+}
+
+interface Choice {
+  chosenId?: string;
   onChoose?: (planId: string) => void;
 }
 
-export function OfferedPlans({ chosenId, currentId, onChoose }: Choice) {
+export function OfferedPlans({ plans, chosenId, currentId, onChoose }: Offer & Choice) {
   const { t } = useTranslation();
-  const plans = usePlans();
   const cards = plans.items?.map((plan) => {
     const selected = plan.id === chosenId;
     const badge = plan.id === currentId ? t("stores.plans.current") : undefined;
-    const card = <PlanCard key={plan.id} plan={plan} selected={selected} badge={badge} />;
+    const card = <PlanCard key={plan.id} plan={plan} selected={onChoose && selected} badge={badge} />;
     return onChoose ? (
       <Tappable key={plan.id} role="radio" aria-checked={selected} onPress={() => onChoose(plan.id)}>
         {card}
@@ -51,15 +55,16 @@ export function OfferedPlans({ chosenId, currentId, onChoose }: Choice) {
   );
 }
 
-interface Props extends Choice {
+interface Props extends Offer {
   /** The first step of opening a store, and not a change of plan. */
   opening: boolean;
   onContinue: (planId: string) => void;
 }
 
-export function PlanChooser({ opening, onContinue, ...choice }: Props) {
+export function PlanChooser({ opening, onContinue, ...offer }: Props) {
   const { t } = useTranslation();
-  const chosen = usePlans().items?.find(({ id }) => id === choice.chosenId);
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = offer.plans.items?.find(({ id }) => id === chosenId);
   const footer = (
     <Button
       disabled={!chosen}
@@ -74,7 +79,7 @@ export function PlanChooser({ opening, onContinue, ...choice }: Props) {
       ) : (
         <AppText>{t("stores.plans.changeHint")}</AppText>
       )}
-      <OfferedPlans {...choice} />
+      <OfferedPlans {...offer} chosenId={chosenId} onChoose={setChosenId} />
     </Screen>
   );
 }

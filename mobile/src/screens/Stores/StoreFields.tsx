@@ -13,7 +13,6 @@ const schema = storeDetails.extend({
   category: z.string().pipe(storeDetails.shape.category),
   website: blankAsNull(website),
   logoUrl: photosField,
-  planId: z.string(),
 });
 
 export const useStoreForm = (store: Partial<Store>) =>
@@ -25,7 +24,6 @@ export const useStoreForm = (store: Partial<Store>) =>
     phone: formatPhone(store.phone ?? ""),
     website: store.website ?? "",
     logoUrl: asPhotos(store.logoUrl),
-    planId: store.planId ?? "",
   });
 
 export const withUploadedLogo = async (values: z.output<typeof schema>) => ({

@@ -3,11 +3,10 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommunity } from "../../api/members.api";
 import { useCanPurchase, useMyStore } from "../../api/stores.api";
-import { Button } from "../../components/Button";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Empty } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
-import { useAppNavigation } from "../../navigation/hooks";
+import { StoreInvitation } from "./StoreInvitation";
 
 /** Keeps a screen that sells off the platforms where the community does not sell. */
 export function WherePlansAreSold({ title, children }: PropsWithChildren<{ title: string }>) {
@@ -30,22 +29,15 @@ export function WherePlansAreSold({ title, children }: PropsWithChildren<{ title
 
 /** For a screen about the member's own store, which they may not have yet. */
 export function WithMyStore({ title, children }: { title: string; children: (store: OwnStore) => ReactNode }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canPurchase = useCanPurchase();
   return (
     <QueryScreen title={title} query={useMyStore()}>
       {(store) =>
         store ? (
           children(store)
         ) : (
-          <Screen title={title}>
-            <Empty text={t(canPurchase ? "stores.noStore" : "stores.plans.notSoldHere")}>
-              {canPurchase && (
-                <Button label={t("stores.open.title")} onPress={() => navigation.navigate("OpenStore")} />
-              )}
-            </Empty>
-          </Screen>
+          <WherePlansAreSold title={title}>
+            <StoreInvitation title={title} />
+          </WherePlansAreSold>
         )
       }
     </QueryScreen>

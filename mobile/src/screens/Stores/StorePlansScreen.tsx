@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { usePlans } from "../../api/stores.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
@@ -13,6 +14,7 @@ export default function StorePlansScreen() {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const isMember = useSession(({ session }) => session?.hasProfile);
+  const plans = usePlans();
   const title = t("stores.plans.title");
   const footer = isMember ? (
     <Button label={t("stores.open.title")} onPress={() => navigation.replace("OpenStore")} />
@@ -23,7 +25,7 @@ export default function StorePlansScreen() {
     <WherePlansAreSold title={title}>
       <Screen title={title} footer={footer}>
         <AppText>{t("stores.plans.intro")}</AppText>
-        <OfferedPlans />
+        <OfferedPlans plans={plans} />
         <Guidelines />
       </Screen>
     </WherePlansAreSold>

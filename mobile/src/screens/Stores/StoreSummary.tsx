@@ -24,10 +24,9 @@ export function StoreSummary({ store, children }: PropsWithChildren<{ store: Own
       <Row>
         <Picture url={store.logoUrl} name={name} size={56} />
         <Column grow gap="none">
-          <Row spread wrap gap="xs">
-            <AppText variant="heading">{name}</AppText>
-            <StoreBadge status={store.status} />
-          </Row>
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
           {!limitChanges && (
             <AppText variant="small" color="quiet">
               {planLine}
@@ -36,10 +35,13 @@ export function StoreSummary({ store, children }: PropsWithChildren<{ store: Own
         </Column>
       </Row>
       {limitChanges && <TermList terms={terms} />}
+      <Row spread wrap gap="xs">
+        <AppText variant="small" color="quiet">
+          {used}
+        </AppText>
+        <StoreBadge status={store.status} />
+      </Row>
       <ProgressBar label={used} fraction={productCount / maxProducts} />
-      <AppText variant="small" color="quiet">
-        {used}
-      </AppText>
       {children}
     </Card>
   );

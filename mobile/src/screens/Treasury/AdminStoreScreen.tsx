@@ -1,5 +1,6 @@
 import { formatPhone } from "@hub/contract/phone";
 import type { OwnStore } from "@hub/contract/stores";
+import type { DeskPayment } from "@hub/contract/treasury";
 import { useTranslation } from "react-i18next";
 import { useDeskPayments } from "../../api/payments.api";
 import { useRestoreStore, useStoreForAdmin, useSuspendStore } from "../../api/stores.api";
@@ -7,7 +8,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Fact } from "../../components/Fact";
 import { Row } from "../../components/Layout";
-import { PagedList } from "../../components/PagedList";
+import { PagedList, type Pages } from "../../components/PagedList";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
 import { callPhone } from "../../device/links";
@@ -45,7 +46,7 @@ function SuspensionButton({ store: { id, name, status } }: { store: OwnStore }) 
   );
 }
 
-function StoreFile({ store }: { store: OwnStore }) {
+function StoreFile({ store, payments }: { store: OwnStore; payments: Pages<DeskPayment> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const header = (
@@ -54,6 +55,14 @@ function StoreFile({ store }: { store: OwnStore }) {
         <Fact label={t("common.phone")} value={formatPhone(store.phone)} />
         {store.suspendReason && <Fact label={t("common.reason")} value={store.suspendReason} />}
         <Row wrap gap="sm">
+          {store.status === "active" && (
+            <Button
+              grow
+              kind="secondary"
+              label={t("stores.viewStore")}
+              onPress={() => navigation.navigate("Store", { id: store.id })}
+            />
+          )}
           <Button grow kind="secondary" label={t("common.call")} onPress={() => callPhone(store.phone)} />
           <SuspensionButton store={store} />
         </Row>
@@ -67,10 +76,10 @@ function StoreFile({ store }: { store: OwnStore }) {
   return (
     <Screen list title={t("stores.admin.store")} footer={footer}>
       <PagedList
-        pages={useDeskPayments({ storeId: store.id })}
+        pages={payments}
         header={header}
         empty={t("stores.desk.none")}
-        renderItem={(payment) => <DeskPaymentCard payment={payment} />}
+        renderItem={(payment) => <DeskPaymentCard inStore payment={payment} />}
       />
     </Screen>
   );
@@ -78,9 +87,11 @@ function StoreFile({ store }: { store: OwnStore }) {
 
 export default function AdminStoreScreen() {
   const { t } = useTranslation();
+  const { id } = useParams<"AdminStore">();
+  const payments = useDeskPayments({ storeId: id });
   return (
-    <QueryScreen title={t("stores.admin.store")} query={useStoreForAdmin(useParams<"AdminStore">().id)}>
-      {(store) => <StoreFile store={store} />}
+    <QueryScreen title={t("stores.admin.store")} query={useStoreForAdmin(id)}>
+      {(store) => <StoreFile store={store} payments={payments} />}
     </QueryScreen>
   );
 }

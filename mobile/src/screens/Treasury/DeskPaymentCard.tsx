@@ -2,14 +2,18 @@ import { formatRupees } from "@hub/contract/money";
 import { AWARDS } from "@hub/contract/points";
 import type { DeskPayment } from "@hub/contract/treasury";
 import { useTranslation } from "react-i18next";
+import ChevronRightIcon from "react-native-heroicons/outline/ChevronRightIcon";
 import { useConfirmPayment, useRejectPayment, useReversePayment } from "../../api/payments.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Fact } from "../../components/Fact";
 import { Column, Row } from "../../components/Layout";
+import { Tappable } from "../../components/Tappable";
+import { useAppNavigation } from "../../navigation/hooks";
 import { askReason, confirm } from "../../store/dialog.store";
 import { showToast } from "../../store/toast.store";
+import { colors } from "../../theme/colors";
 import { describeEnding } from "../Stores/payment-words";
 import { PaymentFacts, ReceiptButton } from "../Stores/PaymentFacts";
 
@@ -46,20 +50,36 @@ function Decisions({ payment }: { payment: DeskPayment }) {
 
   async function reject() {
     const reason = await reasonTo("reject");
-    if (reason) rejection.fire({ params, body: { reason, seenReference } });
+    if (reason) rejection.fire({ params, body: { reason, seenReference } }, () => showToast(t("stores.desk.rejected")));
   }
 
   async function reverse() {
     const reason = await reasonTo("reverse");
-    if (reason) reversal.fire({ params, body: { reason } });
+    if (reason) reversal.fire({ params, body: { reason } }, () => showToast(t("stores.desk.reversed")));
   }
 
+  const deciding = confirmation.busy || rejection.busy;
   return (
     <Row wrap gap="sm">
       {status === "in_review" && (
         <>
-          <Button grow writes label={t("stores.desk.confirm")} busy={confirmation.busy} onPress={confirmPayment} />
-          <Button grow writes kind="danger" label={t("stores.desk.reject")} busy={rejection.busy} onPress={reject} />
+          <Button
+            grow
+            writes
+            label={t("stores.desk.confirm")}
+            busy={confirmation.busy}
+            disabled={deciding}
+            onPress={confirmPayment}
+          />
+          <Button
+            grow
+            writes
+            kind="danger"
+            label={t("stores.desk.reject")}
+            busy={rejection.busy}
+            disabled={deciding}
+            onPress={reject}
+          />
         </>
       )}
       {status === "failed" && reference && (
@@ -80,18 +100,31 @@ function Decisions({ payment }: { payment: DeskPayment }) {
   );
 }
 
-export function DeskPaymentCard({ payment }: { payment: DeskPayment }) {
+function Payer({ payment }: { payment: DeskPayment }) {
+  const navigation = useAppNavigation();
+  return (
+    <Tappable onPress={() => navigation.navigate("AdminStore", { id: payment.storeId })}>
+      <Row>
+        <Column grow gap="none">
+          <AppText variant="strong">{payment.storeName}</AppText>
+          <AppText variant="small" color="quiet">
+            {payment.ownerName}
+          </AppText>
+        </Column>
+        <ChevronRightIcon color={colors.quiet} size={18} />
+      </Row>
+    </Tappable>
+  );
+}
+
+/** On its store's own page, the card does not name the payer again. */
+export function DeskPaymentCard({ payment, inStore }: { payment: DeskPayment; inStore?: boolean }) {
   const { t } = useTranslation();
   const { confirmedVia, confirmedByName, note } = payment;
   const ending = describeEnding(t, payment);
   return (
     <Card>
-      <Column gap="none">
-        <AppText variant="heading">{payment.storeName}</AppText>
-        <AppText variant="small" color="quiet">
-          {payment.ownerName}
-        </AppText>
-      </Column>
+      {!inStore && <Payer payment={payment} />}
       <PaymentFacts payment={payment} />
       {confirmedVia && (
         <Fact

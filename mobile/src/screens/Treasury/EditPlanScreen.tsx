@@ -7,11 +7,14 @@ import { z } from "zod";
 import { useAllPlans, useCreatePlan, useUpdatePlan } from "../../api/stores.api";
 import { Notice } from "../../components/Notice";
 import { QueryScreen } from "../../components/QueryScreen";
+import { Empty } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
 import { FormSwitch, FormText } from "../../forms/FormFields";
 import { FormScreen } from "../../forms/FormScreen";
 import { changesOf, useSchemaForm } from "../../forms/use-form";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
 import { useParams } from "../../navigation/hooks";
+import { showToast } from "../../store/toast.store";
 
 const schema = planInput.extend({
   priceMinor: typedRupees,
@@ -37,6 +40,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
 
   const save = form.submit(async (body) => {
     await (opened ? update.run({ params: { id: opened.id }, body: changesOf(opened, body) }) : create.run({ body }));
+    showToast(t("common.saved"));
     leave();
   });
 
@@ -61,9 +65,20 @@ export default function EditPlanScreen() {
   const { t } = useTranslation();
   const planId = useParams<"EditPlan">()?.id;
   const plans = useAllPlans();
+  const plan = plans.items?.find(({ id }) => id === planId);
+  const title = t("stores.planEditor.edit");
+  if (!planId) return <PlanForm />;
   return (
-    <QueryScreen title={t("stores.planEditor.title")} query={plans}>
-      {() => <PlanForm plan={plans.items?.find(({ id }) => id === planId)} />}
+    <QueryScreen title={title} query={plans}>
+      {() =>
+        plan ? (
+          <PlanForm plan={plan} />
+        ) : (
+          <Screen title={title}>
+            <Empty text={t("errors.NOT_FOUND")} />
+          </Screen>
+        )
+      }
     </QueryScreen>
   );
 }

@@ -25,9 +25,8 @@ const schema = recordedPayment.extend({
   note: blankAsNull(text(500)),
 });
 
-function RecordForm({ store }: { store: OwnStore }) {
+function RecordForm({ store, plans }: { store: OwnStore; plans: ReturnType<typeof useAllPlans> }) {
   const { t } = useTranslation();
-  const plans = useAllPlans();
   const form = useSchemaForm(schema, {
     planId: store.planId,
     method: "",
@@ -79,9 +78,10 @@ function RecordForm({ store }: { store: OwnStore }) {
 
 export default function RecordPaymentScreen() {
   const { t } = useTranslation();
+  const plans = useAllPlans();
   return (
     <QueryScreen title={t("stores.record.title")} query={useStoreForAdmin(useParams<"RecordPayment">().id)}>
-      {(store) => <RecordForm store={store} />}
+      {(store) => <RecordForm store={store} plans={plans} />}
     </QueryScreen>
   );
 }
