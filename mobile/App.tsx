@@ -1,7 +1,8 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { distrustSavedData, persistOptions, queryClient } from "./src/api/query-client";
+import { queryClient } from "./src/api/query-client";
+import { distrustSavedData, persistOptions } from "./src/api/saved-queries";
 import { DialogHost } from "./src/components/Dialog";
 import { ToastHost } from "./src/components/Toast";
 import { CrashBoundary } from "./src/crash/CrashBoundary";

@@ -6,13 +6,14 @@ import type { z } from "zod";
 import { appendFile } from "../device/form-file";
 import type { LocalFile } from "../device/local-file";
 import { SERVER_URL } from "../device/server-url";
-import { useConnection } from "../store/connection.store";
+import { watchRequest } from "../store/connection.store";
 import { currentSession, forgetSession, saveSession, storedSession } from "../store/session.store";
 import { RequestFailure } from "./failure";
 
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 120_000;
-const SLOW_AFTER_MS = 3000;
+/** A little within the life of an access token. */
+const RENEW_AFTER_MS = 13 * 60_000;
 
 export const http = create({ baseURL: SERVER_URL, timeout: TIMEOUT_MS, validateStatus: null });
 
@@ -51,13 +52,11 @@ async function multipart(file: LocalFile, fields: unknown): Promise<FormData> {
 }
 
 async function send(request: AxiosRequestConfig, accessToken?: string): Promise<unknown> {
-  const slowness =
-    request.method === "get" ? setTimeout(() => useConnection.setState({ slow: true }), SLOW_AFTER_MS) : undefined;
+  const ended = watchRequest({ brief: !request.timeout });
   const headers = { ...request.headers, Authorization: accessToken && `Bearer ${accessToken}` };
   const response = await http.request<unknown>({ ...request, headers }).catch(() => undefined);
-  clearTimeout(slowness);
   // A proxy answers 502 to 504 for a server that is down.
-  useConnection.setState({ serverAnswers: response !== undefined && response.status < 502, slow: false });
+  ended({ answered: response !== undefined && response.status < 502 });
   if (!response) throw new RequestFailure();
   if (response.status < 300) return response.data;
 
@@ -88,7 +87,14 @@ export async function replaceAccessToken(expired: string | undefined): Promise<v
   if (currentSession()?.accessToken === expired) await (renewal ??= renewTokens().finally(() => (renewal = undefined)));
 }
 
+/** Renews ahead of a 401, which would cost each request two more round trips. */
+export async function renewIfDue(): Promise<void> {
+  const { accessToken, receivedAt = Infinity } = currentSession() ?? {};
+  if (Date.now() - receivedAt > RENEW_AFTER_MS) await replaceAccessToken(accessToken);
+}
+
 async function sendSignedIn(request: AxiosRequestConfig): Promise<unknown> {
+  await renewIfDue();
   const accessToken = currentSession()?.accessToken;
   try {
     return await send(request, accessToken);

@@ -52,14 +52,18 @@ export function useOptionalRead<E extends Endpoint>(endpoint: E, input: Input<E>
 
 type ItemOf<E extends Endpoint> = Output<E> extends Page<infer Item> ? Item : never;
 
+/** The first page is small, to show soon. Later ones are larger, since a refetch asks for each in turn. */
+const LATER_PAGE_SIZE = 60;
+
 /** A list paged by cursor. `items` joins the loaded pages. */
 export function usePages<E extends Endpoint>(endpoint: E, input: Input<E>, options: ReadOptions = {}) {
   const { query } = input as AnyInput;
   const pages = useInfiniteQuery({
     queryKey: queryKeyOf(endpoint, input, "pages"),
-    queryFn: async ({ pageParam }) =>
-      (await call(endpoint, { ...input, query: { ...query, cursor: pageParam || undefined } })) as Output<E> &
-        Page<ItemOf<E>>,
+    async queryFn({ pageParam: cursor }) {
+      const paging = cursor ? { cursor, limit: LATER_PAGE_SIZE } : {};
+      return (await call(endpoint, { ...input, query: { ...query, ...paging } })) as Output<E> & Page<ItemOf<E>>;
+    },
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
     ...queryOptionsOf(options),

@@ -4,12 +4,10 @@ import { useQuery } from "@tanstack/react-query";
 import type { Query } from "../components/QueryState";
 import { currentSession, MEMBER_PREFIX } from "../store/session.store";
 import { isRefusal } from "./failure";
+import { ROOM } from "./room";
 
 const KEPT_PREFIX = `${MEMBER_PREFIX}kept`;
 const INDEX_KEY = `${KEPT_PREFIX}.index`;
-
-/** Android gives an app 6 MB in all, and Indic letters take 3 bytes each. */
-const ROOM = { copies: 200, characters: 1_000_000 };
 
 type IndexEntry = [key: string, characters: number];
 
@@ -17,15 +15,18 @@ const readJson = async <Value>(key: string) => JSON.parse((await AsyncStorage.ge
 
 /** Stores a copy, and drops those that were opened longest ago once the room is used up. */
 async function store(key: string, json: string): Promise<void> {
-  if (!currentSession()) return;
   const others = ((await readJson<IndexEntry[]>(INDEX_KEY)) ?? []).filter(([other]) => other !== key);
+  if (json.length > ROOM.inOneKey) return AsyncStorage.removeItem(key);
   const newestFirst: IndexEntry[] = [[key, json.length], ...others];
   let used = 0;
-  const index = newestFirst.filter(([, size], place) => (used += size) <= ROOM.characters && place < ROOM.copies);
-  if (index.length === 0) return;
+  const index = newestFirst.filter(([, size], place) => (used += size) <= ROOM.inAllCopies && place < ROOM.copies);
   for (const [dropped] of newestFirst.slice(index.length)) await AsyncStorage.removeItem(dropped);
-  await AsyncStorage.setItem(INDEX_KEY, JSON.stringify(index));
-  await AsyncStorage.setItem(key, json);
+  // The member may have signed out while this was loading.
+  if (!currentSession()) return;
+  await AsyncStorage.multiSet([
+    [INDEX_KEY, JSON.stringify(index)],
+    [key, json],
+  ]);
 }
 
 /** One write at a time, since each rewrites the index. A full device loses only the copy. */

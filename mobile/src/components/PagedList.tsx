@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 import { space } from "../theme/metrics";
 import { Column } from "./Layout";
@@ -22,6 +22,18 @@ interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"
   footer?: ReactNode;
   columns?: number;
 }
+
+interface CellProps<Item> extends Pick<Props<Item>, "renderItem" | "extraData"> {
+  item: Item;
+  columns: number;
+}
+
+function CellContent<Item>({ item, renderItem, columns }: CellProps<Item>) {
+  return <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(item)}</View>;
+}
+
+/** The list draws every row again each time that its window moves. */
+const Cell = memo(CellContent) as typeof CellContent;
 
 /** A windowed list with every state. Put it in `<Screen list>`. */
 export function PagedList<Item extends { id: string }>({
@@ -49,7 +61,7 @@ export function PagedList<Item extends { id: string }>({
       data={fallback ? [] : pages.items}
       numColumns={columns}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <Cell item={item} renderItem={renderItem} columns={columns} extraData={listProps.extraData} />}
       ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}
       ListEmptyComponent={
         <View style={styles.cell}>{fallback ?? (typeof empty === "string" ? <Empty text={empty} /> : empty)}</View>

@@ -1,7 +1,7 @@
 import { thumbnailOf } from "@hub/contract/media";
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { absoluteUrl } from "../api/client";
+import { RemoteImage } from "../device/RemoteImage";
 import { colors } from "../theme/colors";
 import { radius } from "../theme/metrics";
 import { AppText } from "./AppText";
@@ -18,7 +18,10 @@ interface Props {
   aspectRatio?: number;
 }
 
-const initialsOf = (name: string) => (name.match(/(?<=^|\s)\p{L}/gu) ?? []).slice(0, 2).join("").toUpperCase();
+/** A bare consonant says little in Devanagari or Gujarati, so such a name gives its whole first syllable. */
+const FIRST_SYLLABLE = /^(?=[\u0900-\u0AFF])(?:\p{L}[\u094D\u0ACD])*\p{L}\p{M}*/u;
+
+const initialsOf = (name: string) => FIRST_SYLLABLE.exec(name)?.[0] ?? (name.match(/(?<=^|\s)\p{L}/gu) ?? []).slice(0, 2).join("").toUpperCase();
 
 export function Picture({ url, name, size, round, full, aspectRatio = 1 }: Props) {
   return (
@@ -31,13 +34,10 @@ export function Picture({ url, name, size, round, full, aspectRatio = 1 }: Props
       ]}
     >
       {url ? (
-        <Image
-          source={{ uri: absoluteUrl(full ? url : url.startsWith("/") ? thumbnailOf(url) : url) }}
-          accessibilityLabel={name}
-          contentFit={full ? "contain" : "cover"}
-          // A signed URL is private, and must not be left on the disk.
-          cachePolicy={url.includes("signature=") ? "memory" : "memory-disk"}
-          style={StyleSheet.absoluteFill}
+        <RemoteImage
+          uri={absoluteUrl(full || !url.startsWith("/") ? url : thumbnailOf(url))}
+          label={name}
+          fit={full ? "contain" : "cover"}
         />
       ) : (
         <AppText role="none" variant={size ? "heading" : "title"} color="action" allowFontScaling={false}>

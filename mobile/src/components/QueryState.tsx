@@ -38,7 +38,7 @@ export function Empty({ text, children }: PropsWithChildren<{ text: string }>) {
 export function useQueryFallback({ data, error, isFetching, refetch }: Query<unknown>): ReactNode {
   const countSaved = use(SavedDataCount);
   const connected = useConnected();
-  const slow = useConnection((connection) => connection.slow);
+  const slow = useConnection(({ slowRequests }) => slowRequests > 0);
   // What the server now refuses must not go on showing from the cache.
   const showable = data !== undefined && !isRefusal(error);
   const saved = showable && (!connected || error !== null || (slow && isFetching));

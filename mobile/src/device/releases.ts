@@ -4,3 +4,7 @@ import { reloadAppAsync } from "expo";
 export function keepUpToDate(): void {}
 
 export const restartApp = () => void reloadAppAsync();
+
+/** A phone holds all of its code, so nothing is ever missing or reloaded for it. */
+export const isMissingCode = (_error: unknown) => false;
+export const reloadForMissingCode = (_options: { asked: boolean }) => {};

@@ -1,30 +1,50 @@
+import { queryClient } from "../api/query-client";
 import { navigationRef } from "../navigation/navigation-ref";
 
-/** With only the tabs open, no form can be lost. */
+const CHECK_EVERY_MS = 3_600_000;
+const RELOADED_KEY = "reloadedAt";
+const RELOAD_AGAIN_AFTER_MS = 60_000;
+
+/** Screens behind the current one stay in the page, so their fields count too. */
+const holdsTypedText = () =>
+  Array.from(document.querySelectorAll<HTMLInputElement>("textarea, input:not([type=checkbox], [type=file])")).some(
+    ({ value }) => value !== "",
+  );
+
+/** With only the tabs open, nothing typed and nothing being saved, a reload loses nothing. */
 const atRest = () =>
-  navigationRef.isReady() && navigationRef.getRootState()?.routes.every(({ name }) => name === "Home");
+  navigationRef.isReady() &&
+  navigationRef.getRootState()?.routes.every(({ name }) => name === "Home") &&
+  !holdsTypedText() &&
+  queryClient.isMutating() === 0;
 
 async function followReleases(workers: ServiceWorkerContainer): Promise<void> {
-  const registration = await workers.register("/app/service-worker.js");
-  const takeOver = () => registration.waiting?.postMessage({ type: "SKIP_WAITING" });
-  const takeOverAtRest = () => atRest() && takeOver();
-  let outdated = false;
-  const reloadAtRest = () => outdated && atRest() && location.reload();
-
   // The first worker only starts to serve the release that is already running.
   let controlled = workers.controller !== null;
+  let outdated = false;
+  let asked = false;
   workers.addEventListener("controllerchange", () => {
     outdated = controlled;
     controlled = true;
-    reloadAtRest();
+    if (asked || document.hidden) moveOn();
   });
-  registration.addEventListener("updatefound", () =>
-    registration.installing?.addEventListener("statechange", takeOverAtRest),
-  );
-  registration.installing?.addEventListener("statechange", takeOverAtRest);
-  navigationRef.addListener("state", () => void [takeOverAtRest(), reloadAtRest()]);
-  document.addEventListener("visibilitychange", () => void registration.update().catch(() => undefined));
-  takeOverAtRest();
+
+  await workers.register("/app/service-worker.js");
+  const registration = await workers.ready;
+  const check = () => void registration.update().catch(() => undefined);
+
+  function moveOn() {
+    if (!atRest()) return;
+    if (outdated) return location.reload();
+    asked = registration.waiting !== null;
+    registration.waiting?.postMessage({ type: "SKIP_WAITING" });
+  }
+
+  // Only between screens or out of sight, so that the page never reloads under someone who is reading.
+  navigationRef.addListener("state", moveOn);
+  document.addEventListener("visibilitychange", () => (document.hidden ? moveOn() : check()));
+  setInterval(check, CHECK_EVERY_MS);
+  moveOn();
 }
 
 /** Installs the worker that lets the app start offline, and moves to a new release when that loses nothing. */
@@ -34,3 +54,17 @@ export function keepUpToDate(): void {
 }
 
 export const restartApp = () => location.assign("/app/");
+
+const loadFailures = new Set<unknown>();
+addEventListener("vite:preloadError", (event) => loadFailures.add((event as Event & { payload: unknown }).payload));
+
+/** A screen's file could not be fetched: the network is gone, or a new release has replaced the file. */
+export const isMissingCode = (error: unknown) => loadFailures.has(error);
+
+/** A browser never asks twice for a failed module. Unasked, the reload spares typed text and does not loop. */
+export function reloadForMissingCode({ asked }: { asked: boolean }): void {
+  const justReloaded = Date.now() - Number(sessionStorage.getItem(RELOADED_KEY)) < RELOAD_AGAIN_AFTER_MS;
+  if (!asked && (justReloaded || holdsTypedText())) return;
+  sessionStorage.setItem(RELOADED_KEY, String(Date.now()));
+  location.reload();
+}

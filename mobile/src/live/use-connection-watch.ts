@@ -27,7 +27,8 @@ export function useConnectionWatch(): void {
     const probing = setInterval(probe, PROBE_EVERY_MS);
     return () => {
       clearInterval(probing);
-      void queryClient.invalidateQueries();
+      // A read still hanging from before would otherwise keep its screen waiting.
+      void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
     };
   }, [connected]);
 }

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { renewIfDue } from "../api/client";
 import { queryClient, refresh } from "../api/query-client";
 import { EVENT_RULES } from "../navigation/areas";
 import { navigate } from "../navigation/navigation-ref";
@@ -7,8 +8,17 @@ import { showToast } from "../store/toast.store";
 import { emitLiveEvent } from "./events";
 import { keepSocketOpen } from "./socket";
 
+const RENEWAL_CHECK_MS = 30_000;
+
 export function useLiveUpdates(): void {
   const connected = useConnected();
+
+  // So that no tap waits for new tokens. A renewal that fails is tried again.
+  useEffect(() => {
+    const checking = setInterval(() => renewIfDue().catch(() => undefined), RENEWAL_CHECK_MS);
+    return () => clearInterval(checking);
+  }, []);
+
   useEffect(() => {
     if (!connected) return;
     return keepSocketOpen({

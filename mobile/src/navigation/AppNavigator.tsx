@@ -1,27 +1,34 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { lazy, Suspense, useEffect, useState, type ReactNode } from "react";
+import { lazy, useEffect, useState } from "react";
 import { useCommunity } from "../api/members.api";
-import { Loading } from "../components/QueryState";
 import { startCrashReports } from "../crash/reports";
 import { keepUpToDate } from "../device/releases";
 import { startTranslations } from "../i18n";
 import { useConnectionWatch } from "../live/use-connection-watch";
 import { useLiveUpdates } from "../live/use-live-updates";
-import { restoreSession, useSession } from "../store/session.store";
+import { currentSession, restoreSession, useSession } from "../store/session.store";
 import { navigationTheme } from "../theme/navigation";
 import { COMPANIONS, SCREENS } from "./areas";
-import HomeTabs from "./HomeTabs";
 import { linking } from "./linking";
 import { navigationRef } from "./navigation-ref";
+import { whileScreenLoads } from "./screen-loader";
 import type { AppParams } from "./types";
 
 const Stack = createNativeStackNavigator<AppParams>();
 
-const SignInScreen = lazy(() => import("../screens/Auth/SignInScreen"));
+const loadSignIn = () => import("../screens/Auth/SignInScreen");
+const loadHome = async () => (await Promise.all([import("./HomeTabs"), import("../screens/Feed/FeedScreen")]))[0];
+
+const SignInScreen = lazy(loadSignIn);
+const HomeTabs = lazy(loadHome);
 const ProfileSetupScreen = lazy(() => import("../screens/Auth/ProfileSetupScreen"));
 
-const whileLoading = ({ children }: { children: ReactNode }) => <Suspense fallback={<Loading />}>{children}</Suspense>;
+/** The first screen's code comes alongside the language, not after it. A failure shows when the screen is drawn. */
+async function prepareFirstScreen(): Promise<void> {
+  await restoreSession();
+  (currentSession() ? loadHome() : loadSignIn()).catch(() => undefined);
+}
 
 function MemberServices() {
   useLiveUpdates();
@@ -35,7 +42,7 @@ export default function AppNavigator() {
   useEffect(() => void (crashReportDsn && startCrashReports(crashReportDsn)), [crashReportDsn]);
   useEffect(keepUpToDate, []);
   useConnectionWatch();
-  useEffect(() => void Promise.allSettled([restoreSession(), startTranslations()]).then(() => setReady(true)), []);
+  useEffect(() => void Promise.allSettled([prepareFirstScreen(), startTranslations()]).then(() => setReady(true)), []);
 
   if (!ready) return null;
   return (
@@ -48,7 +55,7 @@ export default function AppNavigator() {
       {stage === "member" && <MemberServices />}
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={whileLoading}
+        screenLayout={whileScreenLoads}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
         {stage === "signedOut" && <Stack.Screen name="SignIn" component={SignInScreen} />}

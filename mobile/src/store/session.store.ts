@@ -2,6 +2,7 @@ import type { Tokens } from "@hub/contract/auth";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { queryClient } from "../api/query-client";
+import { forgetImages } from "../device/RemoteImage";
 import { secureStorage } from "../device/secure-storage";
 
 const SESSION_KEY = "session";
@@ -11,6 +12,8 @@ export const MEMBER_PREFIX = "member.";
 
 interface Session extends Tokens {
   hasProfile: boolean;
+  /** When the tokens came, by this device's clock, which may differ from the server's. */
+  receivedAt?: number;
 }
 
 export const useSession = create<{ session: Session | null }>(() => ({ session: null }));
@@ -26,7 +29,8 @@ export async function restoreSession(): Promise<void> {
   useSession.setState({ session: await storedSession() });
 }
 
-export async function saveSession(session: Session): Promise<void> {
+export async function saveSession(given: Session): Promise<void> {
+  const session = given.accessToken === currentSession()?.accessToken ? given : { ...given, receivedAt: Date.now() };
   await secureStorage.set(SESSION_KEY, JSON.stringify(session));
   useSession.setState({ session });
 }
@@ -36,4 +40,5 @@ export async function forgetSession(): Promise<void> {
   useSession.setState({ session: null });
   queryClient.clear();
   await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(MEMBER_PREFIX)));
+  await forgetImages();
 }

@@ -1,0 +1,5 @@
+export interface RemoteImageProps {
+  uri: string;
+  label: string;
+  fit: "contain" | "cover";
+}
