@@ -1,5 +1,5 @@
 import { ok } from "../../backend/tests/support/api";
-import { choose } from "../support/fixtures";
+import { choose, press } from "../support/fixtures";
 import { tour } from "../support/tour";
 
 tour("Dharma", async (hub) => {
@@ -11,6 +11,7 @@ tour("Dharma", async (hub) => {
 
   return [
     { name: "texts", member, path: "dharma" },
+    { name: "language", member, path: "dharma", act: (page) => press(page, /▾/) },
     { name: "reader", member, path: `texts/${arti}` },
     { name: "anupurvi", member, path: `texts/${await first("/content?kind=anupurvi&language=en")}` },
     { name: "quotes", member, path: "dharma", act: (page, t) => choose(page, t("directory.quotes.title")) },

@@ -103,7 +103,7 @@ test("acceptance check 12: a follower is notified of a new place", async ({ hub,
     static permission = "denied";
     constructor(title, { body }) { window.notified = body; }
   }`);
-  await press(page, "Vihaar updates");
+  await choose(page, "Vihaar");
   await press(page, /^Follow/);
   await expect(shown(page, "Following still works")).toBeVisible();
   await page.evaluate(`Notification.permission = "granted"`);
@@ -144,6 +144,10 @@ test("the Anupurvi is recited by taps, and a quote is kept and shared", async ({
   await press(page, "Back");
 
   await choose(page, "Quotes");
+  await expect(shown(page, "Souls help one another")).toBeVisible();
+  await expect(page.getByText("जीव एक-दूसरे का उपकार")).toBeHidden();
+  await press(page, "Show all languages");
+  await expect(shown(page, "जीव एक-दूसरे का उपकार")).toBeVisible();
   await press(page, /Souls help one another/);
   await press(page, "Add to favourites");
   const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Share as image")]);

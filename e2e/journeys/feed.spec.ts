@@ -40,7 +40,7 @@ test("acceptance check 2: a post with 2 photos fills the empty feed and earns 5,
   await press(other, "Open photo 2");
   await expect(other.getByRole("img", { name: "Photo 2 of 2" })).toHaveJSProperty("naturalWidth", 1600);
   await answer(other, "Close");
-  await press(other, "Like this post");
+  await other.getByRole("button", { name: "Like this post" }).dblclick({ delay: 80 });
   await pressExactly(other, "Comment");
   await fill(other, { "Your comment": "We will come" });
   await pressExactly(other, "Send");
@@ -111,9 +111,11 @@ test("acceptance check 4: three members' reports move a post from the feed to th
   await answer(page, "Block");
   await expect(shown(page, "No posts yet — be the first")).toBeVisible();
   await openTab(page, "Me");
+  await press(page, "Settings");
   await press(page, "Blocked members");
   await press(page, "Unblock Loud Member");
   await expect(shown(page, "You have blocked nobody")).toBeVisible();
+  await press(page, "Back");
   await press(page, "Back");
   await openTab(page, "Feed");
   await expect(shown(page, "Buy my miracle cure")).toBeVisible();

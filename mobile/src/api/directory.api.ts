@@ -24,5 +24,7 @@ export const useRejectListing = () => useWrite(listings.reject, LISTING_CHANGED)
 export const useSthanaks = () =>
   useKept(sthanakEndpoints.list.path, async () => {
     const sthanaks = await loadWholeList((query) => call(sthanakEndpoints.list, { query }));
-    return sthanaks.sort((a, b) => a.city.localeCompare(b.city) || a.name.localeCompare(b.name));
+    // On Android, `localeCompare` builds a collator for every call.
+    const { compare } = new Intl.Collator();
+    return sthanaks.sort((a, b) => compare(a.city, b.city) || compare(a.name, b.name));
   });

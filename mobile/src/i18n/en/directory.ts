@@ -1,5 +1,6 @@
 export const directory = {
   section: "Directory section",
+  segments: { professionals: "Professionals", sthanaks: "Sthanaks", vihaar: "Vihaar" },
   openMap: "Open map",
   callContact: "Call {{label}}",
   professionals: {
@@ -98,11 +99,11 @@ export const directory = {
   alerts: {
     title: "Notification settings",
     vihaar: "Vihaar changes",
-    vihaarHint: "Tell me when an entry that I follow changes.",
+    vihaarHint: "Tell me when a Sadhu or Sadhvi whom I follow moves on.",
     whileOpen: "Alerts arrive only while the app is open. What you missed waits under Me, in Notifications.",
-    denied:
-      "Notifications are not allowed on this device. Following still works: changes show in the app. To get alerts too, allow them in the device's settings.",
-    allow: "Allow notifications on this device",
+    askable: "Allow notifications to get an alert when a place changes. Following works without them too.",
+    denied: "Notifications are off in this device's settings. Following still works: changes show in the app.",
+    allow: "Allow notifications",
     off: "Vihaar alerts are off, so you are not told of changes.",
   },
   events: {
@@ -115,6 +116,8 @@ export const directory = {
   dharma: {
     section: "Section",
     kinds: { knowledge: "Knowledge", arti: "Artis", path: "Paths", anupurvi: "Anupurvis" },
+    languageQuestion: "Which language do you read in?",
+    showAllLanguages: "Show all languages",
     allLanguages: "All languages",
     empty: "Nothing here yet. Try another language or section.",
     smaller: "Smaller text",
@@ -148,7 +151,7 @@ export const directory = {
     title: "Quotes",
     detail: "Quote",
     onlyFavourites: "Only my favourites",
-    noFavourites: "No favourites here yet. Open a quote to add it.",
+    noFavourites: "No favourites yet. Open a quote to add it.",
     favourite: "Favourite",
     addFavourite: "Add to favourites",
     removeFavourite: "Remove from favourites",

@@ -77,7 +77,7 @@ export const feed = {
     memberQuestion: "Block this member?",
     profileQuestion: "Block this profile?",
     effect:
-      "You will no longer see each other's posts, comments or matrimonial profile. They are not told. You can undo this under Me, in Blocked members.",
+      "You will no longer see each other's posts, comments or matrimonial profile. They are not told. You can undo this in Settings, under Blocked members.",
     block: "Block",
     blocked: "Blocked",
     profile: "A matrimonial profile",

@@ -4,6 +4,7 @@ import type { Translated } from "../languages";
 
 export const directory: Translated<typeof english.directory> = {
   section: "ડિરેક્ટરીનો વિભાગ",
+  segments: { professionals: "વ્યાવસાયિકો", sthanaks: "સ્થાનકો", vihaar: "વિહાર" },
   openMap: "નકશો ખોલો",
   callContact: "{{label}}ને ફોન કરો",
   professionals: {
@@ -103,8 +104,9 @@ export const directory: Translated<typeof english.directory> = {
     vihaar: "વિહારમાં ફેરફાર",
     vihaarHint: "જેમને ફૉલો કરું છું તેમના વિહારમાં ફેરફાર થાય ત્યારે મને જણાવો.",
     whileOpen: "ઍપ ખુલ્લી હોય ત્યારે જ સૂચના આવે છે. ચૂકી ગયેલી સૂચનાઓ “હું”માં “સૂચનાઓ” ખોલવાથી મળશે.",
-    denied: "આ ડિવાઇસ પર સૂચનાઓ બંધ છે. ફૉલો તો પણ ચાલુ છે: ફેરફાર ઍપમાં દેખાશે. સૂચના પણ જોઈએ તો ડિવાઇસના સેટિંગમાં મંજૂરી આપો.",
-    allow: "આ ડિવાઇસ પર સૂચનાઓને મંજૂરી આપો",
+    askable: "મુકામ બદલાય ત્યારે સૂચના મેળવવા મંજૂરી આપો. ફૉલો તેના વિના પણ ચાલુ રહેશે.",
+    denied: "આ ડિવાઇસના સેટિંગમાં સૂચનાઓ બંધ છે. ફૉલો તો પણ ચાલુ છે: ફેરફાર ઍપમાં દેખાશે.",
+    allow: "સૂચનાઓને મંજૂરી આપો",
     off: "વિહારની સૂચનાઓ બંધ છે, તેથી તમને ફેરફાર જણાવાતા નથી.",
   },
   events: {
@@ -117,6 +119,8 @@ export const directory: Translated<typeof english.directory> = {
   dharma: {
     section: "વિભાગ",
     kinds: { knowledge: "જ્ઞાન", arti: "આરતી", path: "પાઠ", anupurvi: "આનુપૂર્વી" },
+    languageQuestion: "કઈ ભાષામાં વાંચવું છે?",
+    showAllLanguages: "બધી ભાષા બતાવો",
     allLanguages: "બધી ભાષા",
     empty: "અહીં હજી કંઈ નથી. બીજી ભાષા કે વિભાગ પસંદ કરો.",
     smaller: "અક્ષર નાના કરો",
@@ -150,7 +154,7 @@ export const directory: Translated<typeof english.directory> = {
     title: "સુવિચાર",
     detail: "સુવિચાર",
     onlyFavourites: "ફક્ત મારા મનપસંદ",
-    noFavourites: "અહીં હજી કોઈ મનપસંદ નથી. ઉમેરવા માટે કોઈ સુવિચાર ખોલો.",
+    noFavourites: "હજી કોઈ મનપસંદ નથી. ઉમેરવા માટે કોઈ સુવિચાર ખોલો.",
     favourite: "મનપસંદ",
     addFavourite: "મનપસંદમાં ઉમેરો",
     removeFavourite: "મનપસંદમાંથી કાઢો",

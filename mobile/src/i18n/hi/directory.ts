@@ -4,6 +4,7 @@ import type { Translated } from "../languages";
 
 export const directory: Translated<typeof english.directory> = {
   section: "निर्देशिका का भाग",
+  segments: { professionals: "पेशेवर", sthanaks: "स्थानक", vihaar: "विहार" },
   openMap: "नक्शा खोलें",
   callContact: "{{label}} को फ़ोन करें",
   professionals: {
@@ -103,8 +104,9 @@ export const directory: Translated<typeof english.directory> = {
     vihaar: "विहार में बदलाव",
     vihaarHint: "जिन्हें फ़ॉलो किया है, उनके विहार में बदलाव होने पर मुझे बताएँ।",
     whileOpen: "सूचना तभी आती है जब ऐप खुला हो। छूटी हुई सूचनाएँ “मैं” में “सूचनाएँ” खोलने पर मिलेंगी।",
-    denied: "इस डिवाइस पर सूचनाएँ बंद हैं। फ़ॉलो फिर भी चालू है: बदलाव ऐप में दिखेंगे। सूचना भी चाहिए तो डिवाइस की सेटिंग में अनुमति दें।",
-    allow: "इस डिवाइस पर सूचनाओं की अनुमति दें",
+    askable: "पड़ाव बदलने की सूचना पाने के लिए अनुमति दें। फ़ॉलो इसके बिना भी चालू रहेगा।",
+    denied: "इस डिवाइस की सेटिंग में सूचनाएँ बंद हैं। फ़ॉलो फिर भी चालू है: बदलाव ऐप में दिखेंगे।",
+    allow: "सूचनाओं की अनुमति दें",
     off: "विहार की सूचनाएँ बंद हैं, इसलिए आपको बदलाव नहीं बताए जाते।",
   },
   events: {
@@ -117,6 +119,8 @@ export const directory: Translated<typeof english.directory> = {
   dharma: {
     section: "भाग",
     kinds: { knowledge: "ज्ञान", arti: "आरती", path: "पाठ", anupurvi: "आनुपूर्वी" },
+    languageQuestion: "किस भाषा में पढ़ना चाहेंगे?",
+    showAllLanguages: "सभी भाषाएँ दिखाएँ",
     allLanguages: "सभी भाषाएँ",
     empty: "यहाँ अभी कुछ नहीं है। दूसरी भाषा या भाग चुनें।",
     smaller: "अक्षर छोटे करें",
@@ -150,7 +154,7 @@ export const directory: Translated<typeof english.directory> = {
     title: "सुविचार",
     detail: "सुविचार",
     onlyFavourites: "केवल मेरे पसंदीदा",
-    noFavourites: "यहाँ अभी कोई पसंदीदा नहीं है। जोड़ने के लिए कोई सुविचार खोलें।",
+    noFavourites: "अभी कोई पसंदीदा नहीं है। जोड़ने के लिए कोई सुविचार खोलें।",
     favourite: "पसंदीदा",
     addFavourite: "पसंदीदा में जोड़ें",
     removeFavourite: "पसंदीदा से हटाएँ",

@@ -42,7 +42,11 @@ export const directoryArea: Area<DirectoryParams> = {
       path: "professionals/:id",
       screen: lazy(() => import("../../screens/Directory/ProfessionalScreen")),
     },
-    MyListing: { path: "my-listing", screen: lazy(() => import("../../screens/Directory/MyListingScreen")) },
+    MyListing: {
+      path: "my-listing",
+      screen: lazy(() => import("../../screens/Directory/MyListingScreen")),
+      menu: { place: "me", label: "directory.listing.mine", order: 35 },
+    },
     EditListing: { path: "my-listing/edit", screen: lazy(() => import("../../screens/Directory/EditListingScreen")) },
     ListingQueue: {
       path: "admin/professionals",

@@ -11,12 +11,12 @@ export const feedArea: Area<FeedParams> = {
     Blocks: {
       path: "blocked",
       screen: lazy(() => import("../../screens/Moderation/BlocksScreen")),
-      menu: { place: "me", label: "feed.blocks.title", order: 80 },
+      menu: { place: "settings", label: "feed.blocks.title", order: 20 },
     },
     Reports: {
       path: "admin/reports",
       screen: lazy(() => import("../../screens/Moderation/ReportsScreen")),
-      menu: { place: "admin", label: "feed.queue.title", order: 20 },
+      menu: { place: "admin", label: "feed.queue.title", order: 40 },
     },
   },
   events: {

@@ -7,9 +7,10 @@ import { AppText } from "../../components/AppText";
 import { Button, IconButton } from "../../components/Button";
 import { Column, Row } from "../../components/Layout";
 import { Tappable } from "../../components/Tappable";
+import { FONT_SIZE, useReading } from "../../store/reading.store";
 import { colors } from "../../theme/colors";
 import { radius } from "../../theme/metrics";
-import { useReadingStyle } from "./ReaderParts";
+import { PINNED_TEXT_GROWTH, textSize, useTextGrowth } from "../../theme/typography";
 
 const COLUMNS = 5;
 
@@ -37,13 +38,19 @@ export function useRecitation(tables: string[][]) {
   };
 }
 
+/** Stops growing where a whole table and its line would no longer fit on a phone. */
+function useTableText() {
+  const size = Math.min(useReading().fontSize * useTextGrowth(), FONT_SIZE.max);
+  return { allowFontScaling: false, style: textSize(size, 1.35, 1) };
+}
+
 interface Props {
   recitation: NonNullable<ReturnType<typeof useRecitation>>;
 }
 
 export function AnupurviTable({ recitation: { table, total, rows, cell, openTable, chooseCell } }: Props) {
   const { t } = useTranslation();
-  const digitStyle = useReadingStyle();
+  const tableText = useTableText();
   const name = t("directory.anupurvi.table", { number: table + 1, total });
   return (
     <Column gap="xs">
@@ -54,7 +61,9 @@ export function AnupurviTable({ recitation: { table, total, rows, cell, openTabl
           disabled={table === 0}
           onPress={() => openTable(table - 1)}
         />
-        <AppText variant="heading">{name}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
+          {name}
+        </AppText>
         <IconButton
           icon={ChevronRightIcon}
           label={t("directory.anupurvi.next")}
@@ -76,7 +85,7 @@ export function AnupurviTable({ recitation: { table, total, rows, cell, openTabl
                   onPress={() => chooseCell(index)}
                   style={[styles.cell, index === cell && styles.chosen]}
                 >
-                  <AppText variant="strong" color={index === cell ? "onAction" : "text"} style={digitStyle}>
+                  <AppText variant="strong" color={index === cell ? "onAction" : "text"} {...tableText}>
                     {digit}
                   </AppText>
                 </Tappable>
@@ -91,10 +100,10 @@ export function AnupurviTable({ recitation: { table, total, rows, cell, openTabl
 
 export function RecitationControls({ recitation: { digit, finished, advance } }: Props) {
   const { t } = useTranslation();
-  const style = useReadingStyle();
+  const tableText = useTableText();
   return (
     <>
-      <AppText variant="strong" centered aria-live="polite" style={style}>
+      <AppText variant="strong" centered aria-live="polite" {...tableText}>
         {t(`directory.anupurvi.lines.line${digit}`)}
       </AppText>
       <Button label={t(finished ? "directory.anupurvi.again" : "directory.anupurvi.nextNumber")} onPress={advance} />

@@ -14,6 +14,7 @@ import { ErrorNotice } from "../../components/Notice";
 import { Picture } from "../../components/Picture";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
+import { useSingleTap } from "../../components/use-single-tap";
 import { shareView } from "../../device/share-view";
 import { useParams } from "../../navigation/hooks";
 import { colors } from "../../theme/colors";
@@ -29,6 +30,7 @@ function FullQuote({ quote: { id, text, source, imageUrl, favourite } }: { quote
   const share = useMutation({ mutationFn: () => shareView(poster, "quote.png") });
   const mark = useFavourite();
   const unmark = useUnfavourite();
+  const toggleFavourite = useSingleTap(() => (favourite ? unmark.fire : mark.fire)({ params: { id } }));
   return (
     <>
       {/* Android can capture only a view that it has not flattened away. */}
@@ -50,7 +52,7 @@ function FullQuote({ quote: { id, text, source, imageUrl, favourite } }: { quote
         icon={favourite ? FilledHeartIcon : HeartIcon}
         label={t(favourite ? "directory.quotes.removeFavourite" : "directory.quotes.addFavourite")}
         busy={mark.busy || unmark.busy}
-        onPress={() => (favourite ? unmark.fire : mark.fire)({ params: { id } })}
+        onPress={toggleFavourite}
       />
     </>
   );

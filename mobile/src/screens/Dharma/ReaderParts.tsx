@@ -4,14 +4,12 @@ import MagnifyingGlassPlusIcon from "react-native-heroicons/outline/MagnifyingGl
 import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/Button";
 import { chooseReading, FONT_SIZE, useReading } from "../../store/reading.store";
+import { textSize } from "../../theme/typography";
 
 /** Tall enough for the marks above and below Devanagari and Gujarati letters. */
 const LINE_HEIGHT = 1.6;
 
-export function useReadingStyle() {
-  const { fontSize } = useReading();
-  return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) };
-}
+export const useReadingStyle = () => textSize(useReading().fontSize, LINE_HEIGHT);
 
 export function FontSizeButtons() {
   const { t } = useTranslation();

@@ -19,7 +19,13 @@ export default function ListingQueueScreen() {
       <PagedList
         pages={useListingQueue(status)}
         header={
-          <Choices label={t("directory.review.statusFilter")} options={options} value={status} onChange={setStatus} />
+          <Choices
+            scrolls
+            label={t("directory.review.statusFilter")}
+            options={options}
+            value={status}
+            onChange={setStatus}
+          />
         }
         empty={t("directory.review.empty")}
         renderItem={(listing) => (

@@ -4,33 +4,33 @@ import { useOwnListing, useProfessionals, useProfessions } from "../../api/direc
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Choices } from "../../components/Chips";
-import { CityFilter } from "../../components/CityField";
-import { Row } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
 import { useAppNavigation } from "../../navigation/hooks";
 import { ProfessionalSummary } from "./ProfessionalParts";
 import { formatProfession } from "./professions";
 
+function OwnListingButton() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      kind="secondary"
+      label={t(useOwnListing().data ? "directory.listing.mine" : "directory.professionals.getListed")}
+      onPress={() => navigation.navigate("MyListing")}
+    />
+  );
+}
+
 /** Children go above the filters. */
-export function ProfessionalList({ children }: PropsWithChildren) {
+export function ProfessionalList({ city, children }: PropsWithChildren<{ city?: string }>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [profession, setProfession] = useState<string>();
-  const [city, setCity] = useState<string>();
   const offered = useProfessions().data?.professions ?? [];
-  const listed = !!useOwnListing().data;
 
   const header = (
     <>
       {children}
-      <Row wrap spread gap="sm">
-        <CityFilter city={city} onChange={setCity} />
-        <Button
-          kind="plain"
-          label={t(listed ? "directory.listing.mine" : "directory.professionals.getListed")}
-          onPress={() => navigation.navigate("MyListing")}
-        />
-      </Row>
       {offered.length > 0 && (
         <Choices
           scrolls
@@ -50,6 +50,7 @@ export function ProfessionalList({ children }: PropsWithChildren) {
     <PagedList
       pages={useProfessionals({ profession, city })}
       header={header}
+      footer={<OwnListingButton />}
       empty={t("directory.professionals.empty")}
       renderItem={(professional) => (
         <Card onPress={() => navigation.navigate("Professional", { id: professional.id })}>

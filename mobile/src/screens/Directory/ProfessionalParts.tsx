@@ -12,16 +12,18 @@ import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
 import { openLink } from "../../device/links";
 import { formatCity } from "../../format/places";
+import { useIsTextLarge } from "../../theme/large-text";
 import { formatProfession } from "./professions";
 
 export const STATUS_TONES = { pending: "waiting", verified: "good", rejected: "danger" } as const;
 
 export function ProfessionalSummary({ professional }: { professional: Professional }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { name, photoUrl, profession, city, status } = professional;
   return (
     <Row>
-      <Picture round size={56} url={photoUrl} name={name} />
+      {!isTextLarge && <Picture round size={56} url={photoUrl} name={name} />}
       <Column grow gap="xs">
         <AppText variant="strong">{name}</AppText>
         <AppText color="quiet">{`${formatProfession(profession)} · ${formatCity(city)}`}</AppText>

@@ -66,4 +66,4 @@ export default function SthanakScreen() {
   );
 }
 
-const styles = StyleSheet.create({ contact: { flexShrink: 1 } });
+const styles = StyleSheet.create({ contact: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" } });

@@ -7,6 +7,7 @@ import { useMe } from "../../api/members.api";
 import { useBlock, useReport } from "../../api/moderation.api";
 import { Button, IconButton } from "../../components/Button";
 import { Row } from "../../components/Layout";
+import { useSingleTap } from "../../components/use-single-tap";
 import { formatAgo } from "../../format/dates";
 import { confirm } from "../../store/dialog.store";
 import { AuthorLine, nameOf } from "./AuthorLine";
@@ -14,11 +15,20 @@ import { AuthorLine, nameOf } from "./AuthorLine";
 interface Props {
   kind: "post" | "comment";
   item: Post | Comment;
+  deleting: boolean;
   onDelete: () => void;
   onBlocked?: () => void;
 }
 
-function Options({ kind, item: { id, author }, onDelete, onBlocked, onChosen }: Props & { onChosen: () => void }) {
+function Options(props: Props & { onChosen: () => void }) {
+  const {
+    kind,
+    item: { id, author },
+    deleting,
+    onDelete,
+    onBlocked,
+    onChosen,
+  } = props;
   const { t } = useTranslation();
   const myId = useMe().data?.id;
   const report = useReport();
@@ -36,7 +46,7 @@ function Options({ kind, item: { id, author }, onDelete, onBlocked, onChosen }: 
   }
 
   if (author.id === myId)
-    return <Button writes kind="danger" label={t(`feed.${kind}.delete`)} onPress={choosing(askToDelete)} />;
+    return <Button writes kind="danger" label={t(`feed.${kind}.delete`)} busy={deleting} onPress={askToDelete} />;
   return (
     <Row wrap gap="sm">
       <Button grow writes kind="secondary" label={t("feed.report.button")} onPress={choosing(() => report(kind, id))} />
@@ -64,7 +74,7 @@ export function Byline(props: Props) {
       color="quiet"
       icon={unfolded ? XMarkIcon : EllipsisHorizontalIcon}
       label={unfolded ? t("common.close") : t(`feed.${props.kind}.options`, { name: nameOf(author) })}
-      onPress={() => setUnfolded(!unfolded)}
+      onPress={useSingleTap(() => setUnfolded(!unfolded))}
     />
   );
   return (

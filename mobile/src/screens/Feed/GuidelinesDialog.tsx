@@ -25,12 +25,16 @@ export function GuidelinesDialog({ onAccepted, onClose }: { onAccepted: () => vo
     navigation.navigate("Guidelines");
   }
 
-  return (
-    <Dialog title={t("feed.guidelines.title")} onClose={onClose}>
-      <AppText>{t("feed.guidelines.summary")}</AppText>
+  const buttons = (
+    <>
       <Button writes label={t("feed.guidelines.accept")} onPress={accept} />
-      <Button kind="secondary" label={t("feed.guidelines.read")} onPress={read} />
       <Button kind="plain" label={t("common.cancel")} onPress={onClose} />
+    </>
+  );
+  return (
+    <Dialog title={t("feed.guidelines.title")} footer={buttons} onClose={onClose}>
+      <AppText>{t("feed.guidelines.summary")}</AppText>
+      <Button kind="secondary" label={t("feed.guidelines.read")} onPress={read} />
     </Dialog>
   );
 }

@@ -1,5 +1,4 @@
 import { MAX_POST_IMAGES, MAX_POST_LENGTH, postInput } from "@hub/contract/feed";
-import { randomKey } from "../../api/random-key";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { isRefusal, replyOf } from "../../api/failure";
 import { useCreatePost } from "../../api/feed.api";
+import { randomKey } from "../../api/random-key";
 import { AppText } from "../../components/AppText";
 import { Notice } from "../../components/Notice";
 import { FormPhotos, FormText } from "../../forms/FormFields";
@@ -24,24 +24,25 @@ const draftSchema = postInput.extend({ imageUrls: photosField.max(MAX_POST_IMAGE
 export default function NewPostScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const [firstKey] = useState(randomKey);
-  const form = useSchemaForm(draftSchema, { body: "", imageUrls: [], idempotencyKey: firstKey });
+  const form = useSchemaForm(draftSchema, { body: "", imageUrls: [], idempotencyKey: "" });
   const discardDraft = useDraft("post", form);
   const create = useCreatePost();
   const [askingToAccept, setAskingToAccept] = useState(false);
   const used = Array.from(useWatch({ control: form.control, name: "body" })).length;
   const alreadyPosted = replyOf(create.error)?.error === "IDEMPOTENCY_KEY_REUSED";
 
-  const publish = form.submit(async ({ body, imageUrls: photos, idempotencyKey }) => {
+  const publish = form.submit(async ({ body, imageUrls: photos, idempotencyKey: keptKey }) => {
     if (!(await hasAcceptedGuidelines())) return setAskingToAccept(true);
     const imageUrls = await uploadPhotos(photos, "post");
+    const idempotencyKey = keptKey || randomKey();
     // Kept in the draft, so that a retry repeats the very same request.
     form.setValue("imageUrls", imageUrls);
+    form.setValue("idempotencyKey", idempotencyKey);
     try {
       await create.run({ body: { body, imageUrls }, idempotencyKey });
     } catch (error) {
       if (replyOf(error)?.error !== "IDEMPOTENCY_KEY_REUSED") throw error;
-      return form.setValue("idempotencyKey", randomKey());
+      return form.setValue("idempotencyKey", "");
     }
     await discardDraft();
     goBack();

@@ -1,4 +1,5 @@
 import type { Post } from "@hub/contract/feed";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import ChatBubbleOvalLeftIcon from "react-native-heroicons/outline/ChatBubbleOvalLeftIcon";
@@ -9,6 +10,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Layout";
+import { useSingleTap } from "../../components/use-single-tap";
 import { useAppNavigation } from "../../navigation/hooks";
 import { showToast } from "../../store/toast.store";
 import { space } from "../../theme/metrics";
@@ -31,7 +33,7 @@ function LikeButton({ post }: { post: Post }) {
       icon={liked ? SolidHeartIcon : HeartIcon}
       label={count === 0 ? t("feed.post.like") : likes}
       spokenLabel={t(liked ? "feed.post.removeLike" : "feed.post.addLike", { likes })}
-      onPress={toggle}
+      onPress={useSingleTap(toggle)}
     />
   );
 }
@@ -44,7 +46,7 @@ interface Props {
   onGone?: () => void;
 }
 
-export function PostCard({ post, whole, onGone }: Props) {
+export const PostCard = memo(function PostCard({ post, whole, onGone }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deletion = useDeletePost();
@@ -64,7 +66,7 @@ export function PostCard({ post, whole, onGone }: Props) {
 
   return (
     <Card style={styles.card}>
-      <Byline kind="post" item={post} onDelete={remove} onBlocked={onGone} />
+      <Byline kind="post" item={post} deleting={deletion.busy} onDelete={remove} onBlocked={onGone} />
       <AppText selectable={whole} numberOfLines={shortened ? PREVIEW_LINES : undefined}>
         {post.body}
       </AppText>
@@ -87,7 +89,7 @@ export function PostCard({ post, whole, onGone }: Props) {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },

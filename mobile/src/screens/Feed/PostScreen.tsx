@@ -1,16 +1,18 @@
 import { commentInput, type Comment, type Post } from "@hub/contract/feed";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAddComment, useComments, useDeleteComment, usePost } from "../../api/feed.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Column, Row } from "../../components/Layout";
+import { Field } from "../../components/Field";
+import { Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { PagedList, type Pages } from "../../components/PagedList";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
-import { FormText } from "../../forms/FormFields";
+import { Input } from "../../components/TextField";
 import { useDraft } from "../../forms/use-draft";
 import { useSchemaForm } from "../../forms/use-form";
 import { useGoBack, useParams } from "../../navigation/hooks";
@@ -25,7 +27,7 @@ function CommentCard({ comment }: { comment: Comment }) {
   const remove = () => deletion.fire({ params: { id: comment.id } }, () => showToast(t("feed.comment.deleted")));
   return (
     <Card style={styles.comment}>
-      <Byline kind="comment" item={comment} onDelete={remove} />
+      <Byline kind="comment" item={comment} deleting={deletion.busy} onDelete={remove} />
       <AppText selectable>{comment.body}</AppText>
     </Card>
   );
@@ -36,6 +38,8 @@ function CommentForm({ postId }: { postId: string }) {
   const form = useSchemaForm(commentInput, { body: "" });
   const discardDraft = useDraft(`comment.${postId}`, form);
   const addComment = useAddComment(postId);
+  const { field, fieldState } = useController({ control: form.control, name: "body" });
+  const label = t("feed.comment.field");
 
   const send = form.submit(async (body) => {
     await addComment.run({ params: { id: postId }, body });
@@ -47,19 +51,20 @@ function CommentForm({ postId }: { postId: string }) {
   return (
     <>
       <ErrorNotice error={form.failure} />
-      <Row gap="sm" style={styles.form}>
-        <Column grow>
-          <FormText
-            control={form.control}
-            name="body"
-            label={t("feed.comment.field")}
+      <Field label={label} problem={fieldState.error?.message}>
+        <Row gap="sm" style={styles.form}>
+          <Input
+            label={label}
+            value={field.value}
+            onChange={field.onChange}
+            invalid={fieldState.invalid}
             multiline
             readOnly={form.busy}
             style={styles.input}
           />
-        </Column>
-        <Button writes kind="secondary" label={t("feed.comment.send")} busy={form.busy} onPress={send} />
-      </Row>
+          <Button writes kind="secondary" label={t("feed.comment.send")} busy={form.busy} onPress={send} />
+        </Row>
+      </Field>
     </>
   );
 }
@@ -93,5 +98,5 @@ export default function PostScreen() {
 const styles = StyleSheet.create({
   comment: { marginLeft: space.xl, padding: space.md },
   form: { alignItems: "flex-end" },
-  input: { minHeight: TOUCH_TARGET, maxHeight: 3 * TOUCH_TARGET, paddingVertical: space.sm },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, maxHeight: 3 * TOUCH_TARGET, paddingVertical: space.sm },
 });

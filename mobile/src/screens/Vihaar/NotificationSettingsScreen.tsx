@@ -6,6 +6,7 @@ import { Card } from "../../components/Card";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SwitchRow } from "../../components/SwitchRow";
+import { useSingleTap } from "../../components/use-single-tap";
 import { PermissionHint } from "./PermissionHint";
 
 export default function NotificationSettingsScreen() {
@@ -13,11 +14,11 @@ export default function NotificationSettingsScreen() {
   const save = useSaveNotificationSettings();
   const [wanted, setWanted] = useState(false);
 
-  function change(vihaar: boolean) {
+  const change = useSingleTap((vihaar: boolean) => {
     if (save.busy) return;
     setWanted(vihaar);
     save.fire({ body: { vihaar } });
-  }
+  });
 
   return (
     <Screen title={t("directory.alerts.title")}>

@@ -18,7 +18,7 @@ export function PermissionHint() {
   const permission = useQuery({ queryKey, queryFn: notificationPermission }).data;
   if (!permission || permission === "granted") return null;
   return (
-    <Notice tone="waiting" text={t("directory.alerts.denied")}>
+    <Notice tone="waiting" text={t(`directory.alerts.${permission}`)}>
       {permission === "askable" && (
         <Button kind="secondary" label={t("directory.alerts.allow")} onPress={askToNotify} />
       )}

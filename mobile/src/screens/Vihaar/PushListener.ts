@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomKey } from "../../api/random-key";
 import { t } from "i18next";
 import { useEffect } from "react";
 import { useNotificationSettings } from "../../api/push.api";
+import { randomKey } from "../../api/random-key";
 import { notificationPermission, onNotificationTap, showNotification } from "../../device/notifications";
 import { pushGateway } from "../../live/push-gateway";
 import { navigate } from "../../navigation/navigation-ref";
