@@ -6,6 +6,8 @@ import QrCodeIcon from "react-native-heroicons/outline/QrCodeIcon";
 import { Button } from "../components/Button";
 import { Dialog } from "../components/Dialog";
 import { Notice } from "../components/Notice";
+import { showToast } from "../store/toast.store";
+import { SettingsButton } from "./SettingsButton";
 
 export function ScanButton({ onScan }: { onScan: (text: string) => void }) {
   const { t } = useTranslation();
@@ -27,15 +29,25 @@ export function ScanButton({ onScan }: { onScan: (text: string) => void }) {
     onScan(data);
   }
 
+  function giveUp() {
+    close();
+    showToast(t("common.unexpected"));
+  }
+
   return (
     <>
       <Button kind="secondary" icon={QrCodeIcon} label={t("points.scanner.scan")} onPress={open} />
-      {stage === "denied" && <Notice tone="waiting" text={t("points.scanner.denied")} />}
+      {stage === "denied" && (
+        <Notice tone="waiting" text={t("points.scanner.denied")}>
+          <SettingsButton />
+        </Notice>
+      )}
       {stage === "scanning" && (
         <Dialog title={t("points.scanner.scan")} onClose={close}>
           <CameraView
             barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
             onBarcodeScanned={report}
+            onMountError={giveUp}
             style={styles.camera}
           />
           <Button kind="plain" label={t("common.cancel")} onPress={close} />

@@ -1,24 +1,44 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import App from "../../App";
-import { navigationRef } from "../../src/navigation/navigation-ref";
+import { expo } from "../../app.json";
+import { http } from "../../src/api/client";
+import { startTranslations } from "../../src/i18n";
 import { forgetSession } from "../../src/store/session.store";
+import { useToasts } from "../../src/store/toast.store";
 
-afterEach(() => act(forgetSession));
+// The tests find controls by the app's own words.
+beforeEach(startTranslations);
 
-export const launch = () => render(<App />);
+afterEach(async () => {
+  http.interceptors.request.clear();
+  http.interceptors.response.clear();
+  await act(async () => {
+    useToasts.setState({ toasts: [] });
+    await forgetSession();
+  });
+});
 
-/** Launches the app for the signed-in member, and opens one screen. */
-export async function launchAt(name, params?) {
-  launch();
-  await screen.findByTestId("tab-Me");
-  await act(async () => navigationRef.navigate(name, params));
+const linkTo = (path) => `${expo.scheme}://${path}`;
+
+/** Starts the app from its icon, or from a link. */
+export function launch(path?) {
+  Linking.getInitialURL.mockResolvedValue(path ? linkTo(path) : null);
+  render(<App />);
 }
+
+/** A link that arrives while the app is running. */
+export const followLink = (path) => act(async () => Linking.addEventListener.mock.lastCall[1]({ url: linkTo(path) }));
+
+export const lastOpenedLink = () => Linking.openURL.mock.lastCall[0];
 
 export async function press(name, role = "button") {
   const [control] = await screen.findAllByRole(role, { name, disabled: false });
   await act(async () => void fireEvent.press(control));
 }
 
-export async function fill(values) {
-  for (const [label, text] of Object.entries(values)) fireEvent.changeText(await screen.findByLabelText(label), text);
+export async function fill(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export const see = (text) => screen.findAllByText(text);

@@ -8,6 +8,11 @@ async function expectSuccess(request) {
   return data;
 }
 
+const callerWith = (accessToken) => (method, url, data?) =>
+  expectSuccess({ method, url, data, headers: { Authorization: `Bearer ${accessToken}` } });
+
+export const asAdmin = callerWith(process.env.ADMIN_TOKEN);
+
 /** A member made through the API, with `api(method, url, body)` to act as them. */
 export async function join(email = `${randomUUID()}@example.org`) {
   await expectSuccess({ method: "post", url: "/auth/request-code", data: { email } });
@@ -16,8 +21,7 @@ export async function join(email = `${randomUUID()}@example.org`) {
     url: "/auth/verify",
     data: { email, code: "000000" },
   });
-  const api = (method, url, data?) =>
-    expectSuccess({ method, url, data, headers: { Authorization: `Bearer ${tokens.accessToken}` } });
+  const api = callerWith(tokens.accessToken);
   return {
     tokens,
     api,
@@ -29,4 +33,14 @@ export async function joinOnThisPhone() {
   const member = await join();
   await saveSession({ ...member.tokens, hasProfile: true });
   return member;
+}
+
+/** Opens a store for the member, and has the treasurer record its first payment. */
+export async function openPaidStore({ api }) {
+  const [{ id: planId, priceMinor }] = (await api("get", "/store-plans")).items;
+  const details = { name: "Asha Sweets", category: "food", city: "Surat", description: "Made at home." };
+  const store = await api("post", "/stores", { ...details, phone: "98765 43210", planId });
+  const payment = { planId, method: "cash", amountMinor: priceMinor, paidOn: "2025-01-01" };
+  await asAdmin("post", `/admin/stores/${store.id}/payments`, payment);
+  return store;
 }

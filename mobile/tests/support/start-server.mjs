@@ -5,6 +5,26 @@ import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 
+async function addressOf(server) {
+  for await (const line of createInterface(server.stdout)) {
+    const address = /http:\/\/[\d.:]+/.exec(line);
+    if (address) return address[0];
+  }
+  throw new Error("The server did not start. Run `npm run build` first.");
+}
+
+/** Once for all test files, since a code works only once. */
+async function signInAdmin(address) {
+  const post = (path, body) =>
+    fetch(address + path, {
+      method: "POST",
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify({ email: "admin@example.org", ...body }),
+    });
+  await post("/auth/request-code");
+  return (await (await post("/auth/verify", { code: "000000" })).json()).accessToken;
+}
+
 /** Starts the built program with its sample data, for every test file to call. */
 export default async function startServer() {
   const dataDir = mkdtempSync(join(tmpdir(), "hub-app-test-"));
@@ -27,9 +47,10 @@ export default async function startServer() {
     },
   );
   globalThis.testServer = { server, dataDir };
-  for await (const line of createInterface(server.stdout)) {
-    const address = /http:\/\/[\d.:]+/.exec(line);
-    if (address) return void Object.assign(process.env, { EXPO_PUBLIC_API_URL: address[0], PHONE_FILES: dataDir });
-  }
-  throw new Error("The server did not start. Run `npm run build` first.");
+  const address = await addressOf(server);
+  Object.assign(process.env, {
+    EXPO_PUBLIC_API_URL: address,
+    ADMIN_TOKEN: await signInAdmin(address),
+    PHONE_FILES: dataDir,
+  });
 }
