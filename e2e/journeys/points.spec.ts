@@ -41,9 +41,22 @@ test("neither a double tap nor a retry after a lost reply spends twice", async (
   const codes = async () => (await ok(member.get("/redemptions"))).items.map(({ code }) => code);
   const page = await openApp(member, "points");
 
-  await press(page, "Redeem Samayik book");
+  // The second tap on "Redeem" lands on the dialog's button as that appears.
+  await page.getByRole("button", { name: "Redeem Samayik book" }).evaluate((redeem) => {
+    new MutationObserver((_changes, observer) => {
+      const button = document.querySelector("[aria-label='Get my code']");
+      if (!button) return;
+      observer.disconnect();
+      button.click();
+    }).observe(document.body, { childList: true, subtree: true });
+    redeem.click();
+  });
+  const confirm = page.getByRole("button", { name: "Get my code" });
+  await expect(confirm).toBeEnabled();
+  expect(await member.points()).toBe(200);
+
   // Both taps come before the button can be drawn as busy.
-  await page.getByRole("button", { name: "Get my code" }).evaluate((button) => [button.click(), button.click()]);
+  await confirm.evaluate((button) => [button.click(), button.click()]);
   const first = await shown(page, CODE).innerText();
   expect([await member.points(), await codes()]).toEqual([140, [first]]);
 

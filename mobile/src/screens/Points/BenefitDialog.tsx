@@ -1,5 +1,5 @@
 import type { OfferedBenefit } from "@hub/contract/benefits";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/failure";
 import { useMe } from "../../api/members.api";
@@ -13,6 +13,18 @@ import { Picture } from "../../components/Picture";
 import { formatDate } from "../../format/dates";
 import { counted, formatPoints } from "../../format/points";
 import { Obstacle } from "./BenefitCard";
+
+const SECOND_TAP_MS = 400;
+
+/** False at first, since the second half of a double tap on "Redeem" may land on the button that spends. */
+function useArmed(): boolean {
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const pause = setTimeout(() => setArmed(true), SECOND_TAP_MS);
+    return () => clearTimeout(pause);
+  }, []);
+  return armed;
+}
 
 function Cost({ benefit: { pointsCost, blocker }, balance = 0 }: { benefit: OfferedBenefit; balance?: number }) {
   const { t } = useTranslation();
@@ -57,6 +69,7 @@ export function BenefitDialog({ attempt: { busy, error }, onRedeem, onClose, ...
   const { t } = useTranslation();
   const current = { ...offer, balance: useMe().data?.points };
   const [agreed, setAgreed] = useState(current);
+  const armed = useArmed();
   const unanswered = error !== null && !isRefusal(error);
   // The points may be spent already. Until that is known, a retry must repeat exactly what was agreed to.
   const deal = busy || unanswered ? agreed : current;
@@ -72,7 +85,13 @@ export function BenefitDialog({ attempt: { busy, error }, onRedeem, onClose, ...
     <>
       {unanswered ? <Notice tone="danger" text={t("points.benefit.unanswered")} /> : <ErrorNotice error={error} />}
       {!blocker && (
-        <Button writes label={t(unanswered ? "common.retry" : "points.benefit.confirm")} busy={busy} onPress={redeem} />
+        <Button
+          writes
+          label={t(unanswered ? "common.retry" : "points.benefit.confirm")}
+          busy={busy}
+          disabled={!armed}
+          onPress={redeem}
+        />
       )}
       <Button kind="plain" label={t("common.close")} onPress={onClose} />
     </>
