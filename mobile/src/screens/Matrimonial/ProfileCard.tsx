@@ -48,7 +48,7 @@ export function ProfileCard({
       <PictureRow picture={<Thumbnail profile={profile} />}>
         <AppText variant="strong">{headlineOf(profile)}</AppText>
         {[profile.education, profile.occupation, sectName(profile.sect)].map((line, place) => (
-          <AppText key={place} variant="small" color="quiet" numberOfLines={2}>
+          <AppText key={place} variant="small" color="quiet">
             {line}
           </AppText>
         ))}

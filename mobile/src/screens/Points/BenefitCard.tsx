@@ -32,7 +32,7 @@ export function BenefitSummary({ benefit: { title, imageUrl, pointsCost, stock, 
         {terms.filter(Boolean).join(" · ")}
       </AppText>
       {!!storeName && (
-        <AppText variant="small" color="quiet" numberOfLines={2}>
+        <AppText variant="small" color="quiet">
           {t("points.benefit.at", { store: storeName })}
         </AppText>
       )}

@@ -13,18 +13,7 @@ import { Picture } from "../../components/Picture";
 import { formatDate } from "../../format/dates";
 import { counted, formatPoints } from "../../format/points";
 import { Obstacle } from "./BenefitCard";
-
-const SECOND_TAP_MS = 400;
-
-/** False at first, since the second half of a double tap on "Redeem" may land on the button that spends. */
-function useArmed(): boolean {
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const pause = setTimeout(() => setArmed(true), SECOND_TAP_MS);
-    return () => clearTimeout(pause);
-  }, []);
-  return armed;
-}
+import { secondTapPassed } from "./second-tap";
 
 function Cost({ benefit: { pointsCost, blocker }, balance = 0 }: { benefit: OfferedBenefit; balance?: number }) {
   const { t } = useTranslation();
@@ -69,7 +58,8 @@ export function BenefitDialog({ attempt: { busy, error }, onRedeem, onClose, ...
   const { t } = useTranslation();
   const current = { ...offer, balance: useMe().data?.points };
   const [agreed, setAgreed] = useState(current);
-  const armed = useArmed();
+  const [armed, setArmed] = useState(false);
+  useEffect(() => void secondTapPassed().then(() => setArmed(true)), []);
   const unanswered = error !== null && !isRefusal(error);
   // The points may be spent already. Until that is known, a retry must repeat exactly what was agreed to.
   const deal = busy || unanswered ? agreed : current;
