@@ -14,7 +14,12 @@ async function addPlans(hub) {
   return {
     starter: await addPlan(hub, { name: "Starter", priceMinor: 49_900, months: 3, maxProducts: 4 }),
     standard: await addPlan(hub),
-    business: await addPlan(hub, { name: "Business, five years", priceMinor: 12_499_900, months: 60, maxProducts: 5000 }),
+    business: await addPlan(hub, {
+      name: "Business, five years",
+      priceMinor: 12_499_900,
+      months: 60,
+      maxProducts: 5000,
+    }),
   };
 }
 
@@ -29,7 +34,12 @@ async function openCashStore(hub, options) {
 /** A store with photos, three scripts, a large price, and a buyer who has looked at it. */
 async function openBusyStore(hub, plan) {
   const owner = await hub.join({ name: "Chandraprakash Shantilal Mehta" });
-  const shop = await openCashStore(hub, { owner, plan, name: LONG_NAME, website: "parshwanath-gruh-udyog.example.org" });
+  const shop = await openCashStore(hub, {
+    owner,
+    plan,
+    name: LONG_NAME,
+    website: "parshwanath-gruh-udyog.example.org",
+  });
   await stock(hub, shop.store, [
     { name: "Ghevar", unit: "1 kg", hidden: true },
     { name: "काजू कतली", priceMinor: 110_000, unit: "1 किलो", inStock: false },
@@ -37,7 +47,8 @@ async function openBusyStore(hub, plan) {
     { name: "Silver Navkar Mantra frame with a carved teak stand", priceMinor: 12_499_900, mrpMinor: 15_000_000 },
   ]);
   const imageUrls = [];
-  for (const colour of ["#c98a2b", "#6b8f3a"]) imageUrls.push(await owner.upload("product", await photo(800, 600, colour)));
+  for (const colour of ["#c98a2b", "#6b8f3a"])
+    imageUrls.push(await owner.upload("product", await photo(800, 600, colour)));
   const fields = { name: "Methi Khakhra", priceMinor: 12_000, mrpMinor: 14_000, unit: "200 g", imageUrls };
   const description = "Roasted by hand every morning. No onion, garlic or potato.";
   const product = await ok(owner.post(`/stores/${shop.store.id}/products`, { ...fields, description }));
@@ -57,7 +68,12 @@ tour("Market", async (hub) => {
     { name: "businesses", member, path: "market", act: (page, t) => choose(page, t("market.views.businesses")) },
     { name: "store", member, path: `market/stores/${store.id}` },
     { name: "product", member, path: `market/products/${product.id}` },
-    { name: "contact", member, path: `market/products/${product.id}`, act: (page, t) => press(page, t("market.contact.button")) },
+    {
+      name: "contact",
+      member,
+      path: `market/products/${product.id}`,
+      act: (page, t) => press(page, t("market.contact.button")),
+    },
     { name: "plans", member, path: "store-plans" },
     { name: "no-store", member, path: "my-store" },
     { name: "open-1", member, path: "open-store", act: (page) => choose(page, /Standard/) },
@@ -70,6 +86,12 @@ tour("Shopkeeper", async (hub) => {
   const { owner: member, store, product, payment } = await openBusyStore(hub, plans.standard);
   const newcomer = await startPayment(hub, await openUnpaidStore(hub, { plan: plans.standard }));
 
+  async function changeAll(page, t) {
+    await press(page, t("products.select"));
+    await press(page, t("products.selectAll"));
+    await press(page, t("products.changeMany", { count: 5 }));
+  }
+
   async function readList(page, t) {
     await fill(page, { [t("products.import.paste")]: PRICE_LIST });
     await press(page, t("products.import.readList"));
@@ -81,13 +103,18 @@ tour("Shopkeeper", async (hub) => {
     { name: "upi", member: newcomer.owner, path: `my-store/payments/${newcomer.id}` },
     { name: "my-store", member, path: "my-store" },
     { name: "price", member, path: "my-store", act: (page) => press(page, /₹120.*Methi/) },
-    { name: "select", member, path: "my-store", act: (page, t) => press(page, t("products.select")) },
+    { name: "select", member, path: "my-store", act: changeAll },
     { name: "add", member, path: "my-store/add" },
     { name: "edit", member, path: `my-store/products/${product.id}` },
     { name: "copy", member, path: `my-store/products/${product.id}/copy` },
     { name: "import", member, path: "my-store/import" },
     { name: "preview", member, path: "my-store/import", act: readList },
-{ name: "fix", member, path: "my-store/import", act: (page, t) => readList(page, t).then(() => press(page, /Mathri/)) },
+    {
+      name: "fix",
+      member,
+      path: "my-store/import",
+      act: (page, t) => readList(page, t).then(() => press(page, /Mathri/)),
+    },
     { name: "settings", member, path: "my-store/settings" },
     { name: "details", member, path: "my-store/details" },
     { name: "share", member, path: "my-store/share" },
@@ -103,9 +130,16 @@ tour("Treasurer", async (hub) => {
   const plans = await addPlans(hub);
   const member = await hub.admin();
   const { store } = await openCashStore(hub, { plan: plans.business, name: LONG_NAME });
-  const waiting = await startPayment(hub, await openUnpaidStore(hub, { plan: plans.standard, name: "श्री महावीर नमकीन" }));
+  const waiting = await startPayment(
+    hub,
+    await openUnpaidStore(hub, { plan: plans.standard, name: "श्री महावीर नमकीन" }),
+  );
   await ok(waiting.claim());
-  const stray = { amountMinor: 10_100_000, reference: "412345678901", note: "Sent twice by Shantilal Mehta on Monday." };
+  const stray = {
+    amountMinor: 10_100_000,
+    reference: "412345678901",
+    note: "Sent twice by Shantilal Mehta on Monday.",
+  };
   await ok(member.post("/admin/payments/unmatched", stray));
   return [
     { name: "desk", member, path: "admin/payments" },

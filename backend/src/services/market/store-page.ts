@@ -57,6 +57,7 @@ ul{display:grid;grid-template-columns:repeat(auto-fill,minmax(9rem,1fr));gap:12p
 img,.blank{display:block;width:100%;aspect-ratio:1;object-fit:cover;border-radius:10px;background:#FFEDE3}header img{width:72px}
 a{flex-grow:1;padding:11px 16px;border:1.5px solid #B8401C;border-radius:14px;color:#B8401C;font-weight:700;text-align:center;text-decoration:none}
 li a{flex-grow:0;margin-top:auto;padding-inline:4px}a.main{background:#B8401C;color:#fff}b{color:#B8401C}small,s,footer{color:#6E5046;font-size:.875rem}footer{padding:24px;text-align:center}
+ul:not(:has(img)) .blank{display:none}
 mark{padding:2px 12px;border-radius:14px;background:#FFF2D2;color:#7A5200;font-size:.875rem;font-weight:700}
 .poster{gap:20px;padding:32px 16px;border:6px solid #FF8560;text-align:center}.poster h1{font-size:2.6rem;line-height:1.3}
 .poster h2{font-size:1.4rem}.poster img{margin:auto}.poster .qr{width:min(100%,11cm);border-radius:0}

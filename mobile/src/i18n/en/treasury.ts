@@ -2,6 +2,7 @@ export const treasury = {
   desk: {
     title: "Store payments",
     noneWaiting: "Nothing is waiting. You will be notified when an owner sends a UPI reference.",
+    waiting: "Waiting",
     none: "No payments here. Cash, cheques and bank transfers can be recorded below.",
     findStore: "Find a store to record a payment",
     confirm: "Confirm",
@@ -75,6 +76,7 @@ export const treasury = {
   admin: {
     title: "Stores",
     store: "Store",
+    owner: "Owner",
     search: "Store, owner, phone or member no.",
     status: "Status",
     none: "No store matches. Try another name or status.",

@@ -35,7 +35,11 @@ export function ContactSeller({ store, product }: Props) {
     <>
       <Button label={t("market.contact.button")} onPress={() => setChoosing(true)} />
       {choosing && (
-        <Dialog title={store.name} onClose={() => setChoosing(false)}>
+        <Dialog
+          footer={<Button kind="plain" label={t("common.cancel")} onPress={() => setChoosing(false)} />}
+          title={store.name}
+          onClose={() => setChoosing(false)}
+        >
           <AppText variant="strong" selectable>
             {formatPhone(store.phone)}
           </AppText>
@@ -51,7 +55,6 @@ export function ContactSeller({ store, product }: Props) {
             label={t("common.call")}
             onPress={() => contactBy(() => callPhone(store.phone))}
           />
-          <Button kind="plain" label={t("common.cancel")} onPress={() => setChoosing(false)} />
         </Dialog>
       )}
     </>

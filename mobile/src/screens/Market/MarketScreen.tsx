@@ -30,6 +30,7 @@ export default function MarketScreen() {
   const header = (
     <Column gap="sm">
       <Choices
+        scrolls
         label={t("market.show")}
         options={VIEWS.map((value) => ({ value, label: t(`market.views.${value}`) }))}
         value={view}

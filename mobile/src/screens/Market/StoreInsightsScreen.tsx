@@ -10,8 +10,9 @@ import { Column, Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
+import { Tappable } from "../../components/Tappable";
 import { formatDay } from "../../format/dates";
-import { useParams } from "../../navigation/hooks";
+import { useAppNavigation, useParams } from "../../navigation/hooks";
 import { Totals, USUAL_PERIOD_DAYS } from "./InsightsCard";
 
 const PERIODS = [7, USUAL_PERIOD_DAYS, 30];
@@ -28,21 +29,24 @@ function DailyChart({ insights, measure }: { insights: Insights; measure: "views
 }
 
 function TopProducts({ products }: { products: Insights["topProducts"] }) {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   return (
     <Card>
       <AppText variant="heading">{t("market.insights.top")}</AppText>
       {products.length === 0 && <AppText color="quiet">{t("market.insights.noTop")}</AppText>}
       {products.map(({ id, name, thumbUrl, views, contacts }) => (
-        <Row key={id}>
-          <Picture url={thumbUrl} name={name} size={48} />
-          <Column grow gap="none">
-            <AppText variant="strong">{name}</AppText>
-            <AppText variant="small" color="quiet">
-              {t("market.insights.views", { count: views })} · {t("market.insights.contacts", { count: contacts })}
-            </AppText>
-          </Column>
-        </Row>
+        <Tappable key={id} onPress={() => navigation.navigate("Product", { id })}>
+          <Row>
+            <Picture url={thumbUrl} name={name} size={48} />
+            <Column grow gap="none">
+              <AppText variant="strong">{name}</AppText>
+              <AppText variant="small" color="quiet">
+                {t("market.insights.views", { count: views })} · {t("market.insights.contacts", { count: contacts })}
+              </AppText>
+            </Column>
+          </Row>
+        </Tappable>
       ))}
     </Card>
   );

@@ -3,7 +3,7 @@ import { t } from "i18next";
 import { useState } from "react";
 import { useBulkChange } from "../../api/products.api";
 import { Button } from "../../components/Button";
-import { Row } from "../../components/Layout";
+import { Dialog } from "../../components/Dialog";
 import { confirm } from "../../store/dialog.store";
 import { showToast } from "../../store/toast.store";
 import { ProductFailure } from "./LimitNotice";
@@ -18,9 +18,12 @@ export const confirmDeleting = (count: number) =>
 
 export function BulkActions({ storeId, ids, onDone }: { storeId: string; ids: string[]; onDone: () => void }) {
   const change = useBulkChange();
+  const [choosing, setChoosing] = useState(false);
   const [failure, setFailure] = useState<unknown>();
+  const label = ids.length > 0 ? t("products.changeMany", { count: ids.length }) : t("products.tapToSelect");
 
   async function apply(action: BulkAction) {
+    setChoosing(false);
     if (action === "delete" && !(await confirmDeleting(ids.length))) return;
     await change.run({ params: { id: storeId }, body: { action, ids } }).then(({ count }) => {
       showToast(t(action === "delete" ? "products.deleted" : "products.changed", { count }));
@@ -31,19 +34,24 @@ export function BulkActions({ storeId, ids, onDone }: { storeId: string; ids: st
   return (
     <>
       <ProductFailure error={failure} />
-      <Row wrap gap="sm">
-        {BULK_ACTIONS.map((action) => (
-          <Button
-            key={action}
-            grow
-            writes
-            kind={action === "delete" ? "danger" : "secondary"}
-            label={t(`products.bulk.${action}`)}
-            disabled={ids.length === 0 || change.busy}
-            onPress={() => apply(action)}
-          />
-        ))}
-      </Row>
+      <Button writes label={label} disabled={ids.length === 0} busy={change.busy} onPress={() => setChoosing(true)} />
+      {choosing && (
+        <Dialog
+          title={label}
+          onClose={() => setChoosing(false)}
+          footer={<Button kind="plain" label={t("common.cancel")} onPress={() => setChoosing(false)} />}
+        >
+          {BULK_ACTIONS.map((action) => (
+            <Button
+              key={action}
+              writes
+              kind={action === "delete" ? "danger" : "secondary"}
+              label={t(`products.bulk.${action}`)}
+              onPress={() => apply(action)}
+            />
+          ))}
+        </Dialog>
+      )}
     </>
   );
 }

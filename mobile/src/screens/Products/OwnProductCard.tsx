@@ -62,15 +62,16 @@ export const OwnProductCard = memo(function OwnProductCard({
           mark={<ChevronRightIcon color={colors.quiet} size={18} />}
         />
       </Tappable>
-      <Row wrap spread gap="xs" style={styles.controls}>
-        <Button
-          writes
-          kind="plain"
-          icon={PencilIcon}
-          label={price}
-          spokenLabel={t("products.reprice", { name, price })}
-          onPress={() => onReprice(product)}
-        />
+      <Row wrap spread gap="xs">
+        <Column style={styles.price}>
+          <Button
+            kind="plain"
+            icon={PencilIcon}
+            label={price}
+            spokenLabel={t("products.reprice", { name, price })}
+            onPress={() => onReprice(product)}
+          />
+        </Column>
         <SwitchRow
           writes
           label={t(stocked ? "products.states.inStock" : "products.states.outOfStock")}
@@ -108,5 +109,5 @@ export const ProductChoice = memo(function ProductChoice({ product, chosen, onTo
 const styles = StyleSheet.create({
   card: { gap: 0, padding: space.md, paddingBottom: 0 },
   // Undoes the plain button's padding, so that its icon lines up with the photo.
-  controls: { marginLeft: -space.md },
+  price: { marginLeft: -space.md },
 });

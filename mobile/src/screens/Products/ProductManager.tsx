@@ -3,8 +3,9 @@ import type { OwnStore } from "@hub/contract/stores";
 import { usePreventRemove } from "@react-navigation/native";
 import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import XMarkIcon from "react-native-heroicons/outline/XMarkIcon";
 import { useOwnProducts } from "../../api/products.api";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Chip, Choices } from "../../components/Chips";
 import { Column, Row } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
@@ -98,7 +99,7 @@ export function ProductManager({ store, header }: { store: OwnStore; header: Rea
     <Screen
       list
       title={chosen ? t("products.selected", { number: chosen.length }) : t("stores.myStore")}
-      action={chosen && <Button kind="plain" label={t("common.cancel")} onPress={() => setChosen(null)} />}
+      action={chosen && <IconButton icon={XMarkIcon} label={t("common.cancel")} onPress={() => setChosen(null)} />}
       footer={footer}
     >
       <PagedList

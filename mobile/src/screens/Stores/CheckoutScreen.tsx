@@ -71,7 +71,7 @@ function Checkout({ store, title }: { store: OwnStore; title: string }) {
   }
 
   const offer = quote.error ? undefined : quote.data;
-  const footer = (
+  const footer = (offer || pay.error) && (
     <>
       {decline && <Notice tone="danger" text={t("stores.payment.failures.declined", { message: decline })} />}
       <ErrorNotice error={pay.error} />
@@ -85,13 +85,13 @@ function Checkout({ store, title }: { store: OwnStore; title: string }) {
           onPress={() => payFor(offer)}
         />
       )}
-      <Button kind="plain" label={t("stores.plans.another")} onPress={() => navigation.replace("ChangePlan")} />
     </>
   );
   return (
     <Screen title={store.expiresAt ? title : t("stores.open.title")} footer={footer}>
       {!store.expiresAt && <StepHeader step={3} title={title} />}
       <QueryState query={quote}>{(loaded) => <WhatWillApply quote={loaded} />}</QueryState>
+      <Button kind="plain" label={t("stores.plans.another")} onPress={() => navigation.replace("ChangePlan")} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { formatCity } from "../../format/places";
 import { FormChoice, FormCity, FormPhotos, FormText } from "../../forms/FormFields";
 import { asPhotos, photosField, uploadOnePhoto } from "../../forms/photo-uploads";
 import { useSchemaForm } from "../../forms/use-form";
@@ -19,7 +20,7 @@ export const useStoreForm = (store: Partial<Store>) =>
   useSchemaForm(schema, {
     name: store.name ?? "",
     category: store.category ?? "",
-    city: store.city ?? "",
+    city: formatCity(store.city ?? ""),
     description: store.description ?? "",
     phone: formatPhone(store.phone ?? ""),
     website: store.website ?? "",

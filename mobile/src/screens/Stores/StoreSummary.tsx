@@ -24,9 +24,7 @@ export function StoreSummary({ store, children }: PropsWithChildren<{ store: Own
       <Row>
         <Picture url={store.logoUrl} name={name} size={56} />
         <Column grow gap="none">
-          <AppText variant="heading" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="heading">{name}</AppText>
           {!limitChanges && (
             <AppText variant="small" color="quiet">
               {planLine}

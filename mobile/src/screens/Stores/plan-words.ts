@@ -1,6 +1,8 @@
 import type { Plan } from "@hub/contract/plans";
 import type { TFunction } from "i18next";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export const groupedCount = (count: number) => count.toLocaleString("en-IN");
 
 export const describeLimit = (t: TFunction, count: number) =>
@@ -8,4 +10,6 @@ export const describeLimit = (t: TFunction, count: number) =>
 
 /** "12 months · 100 products" */
 export const describeOffer = (t: TFunction, { months, maxProducts }: Pick<Plan, "months" | "maxProducts">) =>
-  `${t("stores.plans.months", { count: months })} · ${describeLimit(t, maxProducts)}`;
+  [t("stores.plans.months", { count: months }), describeLimit(t, maxProducts)]
+    .map((part) => part.replaceAll(" ", NO_BREAK_SPACE))
+    .join(" · ");

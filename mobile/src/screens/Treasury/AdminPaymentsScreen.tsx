@@ -9,14 +9,15 @@ import { Screen } from "../../components/Screen";
 import { useAppNavigation } from "../../navigation/hooks";
 import { DeskPaymentCard } from "./DeskPaymentCard";
 
-const FILTERS = ["in_review", "succeeded", "failed", "reversed"] as const;
+const OUTCOMES = ["succeeded", "failed", "reversed"] as const;
 
 export default function AdminPaymentsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [status, setStatus] = useState<PaymentStatus | undefined>("in_review");
   const options = [
-    ...FILTERS.map((value) => ({ value, label: t(`stores.payment.status.${value}`) })),
+    { value: "in_review" as const, label: t("stores.desk.waiting") },
+    ...OUTCOMES.map((value) => ({ value, label: t(`stores.payment.status.${value}`) })),
     { value: undefined, label: t("common.all") },
   ];
   const footer = (

@@ -49,9 +49,11 @@ function SuspensionButton({ store: { id, name, status } }: { store: OwnStore }) 
 function StoreFile({ store, payments }: { store: OwnStore; payments: Pages<DeskPayment> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const owner = payments.items?.[0]?.ownerName;
   const header = (
     <>
       <StoreSummary store={store}>
+        {owner && <Fact label={t("stores.admin.owner")} value={owner} />}
         <Fact label={t("common.phone")} value={formatPhone(store.phone)} />
         {store.suspendReason && <Fact label={t("common.reason")} value={store.suspendReason} />}
         <Row wrap gap="sm">
