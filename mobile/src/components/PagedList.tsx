@@ -15,6 +15,7 @@ export interface Pages<Item> extends Query<unknown> {
 interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"> {
   /** From `usePages`, or a `useRead` result with `items` added. */
   pages: Pages<Item>;
+  /** Rows are drawn again when this changes, so in a long list pass a function from outside the component. */
   renderItem: (item: Item) => ReactElement;
   empty: string | ReactElement;
   /** Scrolls with the list and stays in every state. */
@@ -61,7 +62,9 @@ export function PagedList<Item extends { id: string }>({
       data={fallback ? [] : pages.items}
       numColumns={columns}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <Cell item={item} renderItem={renderItem} columns={columns} extraData={listProps.extraData} />}
+      renderItem={({ item }) => (
+        <Cell item={item} renderItem={renderItem} columns={columns} extraData={listProps.extraData} />
+      )}
       ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}
       ListEmptyComponent={
         <View style={styles.cell}>{fallback ?? (typeof empty === "string" ? <Empty text={empty} /> : empty)}</View>
@@ -69,7 +72,10 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={<Column style={styles.cell}>{!fallback && pages.hasNextPage ? nextPage : footer}</Column>}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      windowSize={7}
+      windowSize={5}
+      // Small batches, so that drawing ahead does not hold up a slow phone's scrolling.
+      initialNumToRender={Math.ceil(8 / columns)}
+      maxToRenderPerBatch={Math.ceil(4 / columns)}
       refreshing={pulled}
       onRefresh={pullToRefresh}
       tabIndex={0}

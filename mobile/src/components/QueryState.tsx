@@ -2,12 +2,12 @@ import { useFocusEffect } from "@react-navigation/native";
 import { use, useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { isRefusal } from "../api/failure";
+import { isRefusal, replyOf } from "../api/failure";
 import { useConnected, useConnection } from "../store/connection.store";
 import { colors } from "../theme/colors";
 import { space } from "../theme/metrics";
 import { AppText } from "./AppText";
-import { ErrorNotice } from "./Notice";
+import { ErrorNotice, Notice } from "./Notice";
 import { SavedDataCount } from "./Screen";
 
 export interface Query<Data> {
@@ -36,6 +36,7 @@ export function Empty({ text, children }: PropsWithChildren<{ text: string }>) {
 
 /** What to draw in place of a query's data, or null if the data can be shown. Refetches on coming back to the screen. */
 export function useQueryFallback({ data, error, isFetching, refetch }: Query<unknown>): ReactNode {
+  const { t } = useTranslation();
   const countSaved = use(SavedDataCount);
   const connected = useConnected();
   const slow = useConnection(({ slowRequests }) => slowRequests > 0);
@@ -58,6 +59,8 @@ export function useQueryFallback({ data, error, isFetching, refetch }: Query<unk
   );
 
   if (showable) return null;
+  // A read has nothing to correct: its link was cut off or mistyped.
+  if (replyOf(error)?.error === "VALIDATION_FAILED") return <Notice tone="danger" text={t("errors.NOT_FOUND")} />;
   return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Loading />;
 }
 

@@ -27,7 +27,8 @@ const ProfileSetupScreen = lazy(() => import("../screens/Auth/ProfileSetupScreen
 /** The first screen's code comes alongside the language, not after it. A failure shows when the screen is drawn. */
 async function prepareFirstScreen(): Promise<void> {
   await restoreSession();
-  (currentSession() ? loadHome() : loadSignIn()).catch(() => undefined);
+  // The worker downloads all the other screens, which must not slow the first.
+  void Promise.allSettled([currentSession() ? loadHome() : loadSignIn()]).then(keepUpToDate);
 }
 
 function MemberServices() {
@@ -40,7 +41,6 @@ export default function AppNavigator() {
   const stage = useSession(({ session }) => (!session ? "signedOut" : session.hasProfile ? "member" : "newcomer"));
   const { name: communityName, crashReportDsn } = useCommunity().data ?? {};
   useEffect(() => void (crashReportDsn && startCrashReports(crashReportDsn)), [crashReportDsn]);
-  useEffect(keepUpToDate, []);
   useConnectionWatch();
   useEffect(() => void Promise.allSettled([prepareFirstScreen(), startTranslations()]).then(() => setReady(true)), []);
 
