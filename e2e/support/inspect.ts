@@ -55,7 +55,8 @@ function layoutFaults() {
       .filter(({ node, word }) => {
         range.setStart(node, word.index);
         range.setEnd(node, word.index + word[0].length);
-        return word[0].length <= 12 && range.getClientRects().length > 1;
+        const lines = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+        return word[0].length <= 12 && lines.size > 1;
       })
       .map(({ word }) => word[0]);
   }

@@ -19,7 +19,7 @@ export function BarChart({ title, bars, format = String, color = "coral" }: Prop
   const figures = bars.map(({ label, value }) => `${label}: ${format(value)}`).join(", ");
   return (
     <Column accessible role="img" aria-label={`${title}. ${figures}`} gap="xs">
-      <Row spread>
+      <Row spread wrap gap="xs">
         <AppText variant="label">{title}</AppText>
         <AppText variant="small" color="quiet">
           ▲ {format(highest)}

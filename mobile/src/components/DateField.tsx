@@ -2,6 +2,7 @@ import { toLatinDigits } from "@hub/contract/digits";
 import { useRef, useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
+import { PINNED_TEXT_GROWTH } from "../theme/typography";
 import { AppText } from "./AppText";
 import { Field, type FieldProps } from "./Field";
 import { Column, Row } from "./Layout";
@@ -35,7 +36,7 @@ function PartBox({
   const caption = t(`date.${part}`);
   return (
     <Column grow gap="none" style={part === "year" && styles.year}>
-      <AppText variant="small" color="quiet">
+      <AppText variant="small" color="quiet" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
         {caption}
       </AppText>
       <Input

@@ -1,13 +1,14 @@
 import { reasonBody } from "@hub/contract/fields";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useQuestion } from "../store/dialog.store";
 import { colors } from "../theme/colors";
 import { COLUMN_WIDTH, radius, space } from "../theme/metrics";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { Scroller } from "./Scroller";
 import { TextField } from "./TextField";
 
 interface Props extends PropsWithChildren {
@@ -34,10 +35,10 @@ export function Dialog({ title, footer, onClose, children }: Props) {
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.sheet, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Scroller style={styles.content}>
             <AppText variant="heading">{title}</AppText>
             {children}
-          </ScrollView>
+          </Scroller>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

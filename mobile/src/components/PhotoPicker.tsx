@@ -6,6 +6,7 @@ import CameraIcon from "react-native-heroicons/outline/CameraIcon";
 import PhotoIcon from "react-native-heroicons/outline/PhotoIcon";
 import TrashIcon from "react-native-heroicons/outline/TrashIcon";
 import { pickPhotos, type PhotoSource, type PickedPhotos } from "../device/photos";
+import { SettingsButton } from "../device/SettingsButton";
 import { useUploads, type Photo } from "../forms/photo-uploads";
 import { TOUCH_TARGET } from "../theme/metrics";
 import { Button, IconButton } from "./Button";
@@ -78,7 +79,11 @@ export function PhotoPicker({ value, onChange, max, ...field }: Props) {
           <Button grow kind="secondary" icon={CameraIcon} label={t("photos.camera")} onPress={() => add("camera")} />
         </Row>
       )}
-      {trouble && <Notice tone="waiting" text={t(`photos.${trouble}`, { max })} />}
+      {trouble && (
+        <Notice tone="waiting" text={t(`photos.${trouble}`, { max })}>
+          {trouble === "denied" && <SettingsButton />}
+        </Notice>
+      )}
     </Field>
   );
 }

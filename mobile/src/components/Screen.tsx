@@ -21,6 +21,7 @@ import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { ConnectionBanner } from "./ConnectionBanner";
 import { Column, Row } from "./Layout";
+import { Scroller } from "./Scroller";
 
 /** An action that would leave the title less room moves below it. */
 const NARROWEST_TITLE = 90;
@@ -76,13 +77,7 @@ export function Screen({ title, first, action, footer, list, children }: Props) 
         </Row>
         <ConnectionBanner showsSavedData={savedParts > 0} />
         <SavedDataCount value={setSavedParts}>
-          {list ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+          {list ? <View style={styles.fill}>{children}</View> : <Scroller style={styles.content}>{children}</Scroller>}
         </SavedDataCount>
         {footer && (
           <View style={[styles.footer, { paddingBottom: bottom }]}>
@@ -102,7 +97,7 @@ const styles = StyleSheet.create({
   header: { justifyContent: "flex-end", paddingHorizontal: space.lg, paddingVertical: space.sm },
   headerWithBack: { paddingLeft: space.xs },
   title: { flexGrow: 1, flexShrink: 1 },
-  content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   footer: {
     maxHeight: "55%",
     borderTopWidth: 1,

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { lazy, Suspense } from "react";
+import { lazy } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import BookOpenIcon from "react-native-heroicons/outline/BookOpenIcon";
@@ -9,13 +9,13 @@ import NewspaperIcon from "react-native-heroicons/outline/NewspaperIcon";
 import UserCircleIcon from "react-native-heroicons/outline/UserCircleIcon";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../components/AppText";
-import { Loading } from "../components/QueryState";
 import { colors } from "../theme/colors";
 import { typography, useTextGrowth } from "../theme/typography";
+import { whileScreenLoads } from "./screen-loader";
 import type { TabParams } from "./types";
 
 const ICON_ROW_HEIGHT = 44;
-const LABEL_HEIGHT = 18;
+const LABEL_HEIGHT = 20;
 const EVEN_TABS_UP_TO = 1.15;
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -34,7 +34,7 @@ export default function HomeTabs() {
   const growth = Math.min(useTextGrowth(), typography.tab.mostGrowth ?? Infinity);
   return (
     <Tabs.Navigator
-      screenLayout={({ children }) => <Suspense fallback={<Loading />}>{children}</Suspense>}
+      screenLayout={whileScreenLoads}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

@@ -23,7 +23,7 @@ const VARIANTS = {
   body: { size: 16, weight: "400" },
   label: { size: 14, weight: "700" },
   small: { size: 14, weight: "400" },
-  tab: { size: 12, weight: "700", mostGrowth: 1.5 },
+  tab: { size: 12, weight: "700", lineHeight: 1.65, mostGrowth: 1.5 },
 } satisfies Record<string, Variant>;
 
 export type TextVariant = keyof typeof VARIANTS;

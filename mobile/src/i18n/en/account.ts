@@ -22,7 +22,7 @@ export const account = {
     phone: "New phone number",
     email: "New e-mail address",
     confirm: "Move the account",
-    done: "The account is moved.",
+    done: "The account is moved to {{to}}.",
     notice: "An admin moved your account to a new number or e-mail.",
   },
 

@@ -24,7 +24,7 @@ export const general = {
     clearSearch: "Clear search",
     savedData: "Showing saved data",
     needsConnection: "You can do this once the app is connected again.",
-    noChangesOffline: "No connection, so you can read but not save or send.",
+    noChangesOffline: "No connection, so nothing can be sent.",
     checkFields: "Please correct the marked details.",
     unreachable: "Can't reach the server",
     unexpected: "Something went wrong. Please try again.",

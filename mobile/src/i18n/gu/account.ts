@@ -26,7 +26,7 @@ export const account: Translated<typeof english.account> = {
     phone: "નવો ફોન નંબર",
     email: "નવું ઈ-મેલ સરનામું",
     confirm: "ખાતું ખસેડો",
-    done: "ખાતું ખસેડાઈ ગયું.",
+    done: "ખાતું હવે {{to}} પર છે.",
     notice: "ઍડમિને તમારું ખાતું નવા નંબર કે ઈ-મેલ પર ખસેડ્યું છે.",
   },
 

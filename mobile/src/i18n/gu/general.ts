@@ -28,7 +28,7 @@ export const general: Translated<typeof english.general> = {
     clearSearch: "શોધ ભૂંસો",
     savedData: "સાચવેલી માહિતી દેખાય છે",
     needsConnection: "ઍપ ફરી જોડાશે ત્યારે તમે આ કરી શકશો.",
-    noChangesOffline: "કનેક્શન નથી. તમે વાંચી શકશો, પણ કંઈ સાચવી કે મોકલી નહીં શકો.",
+    noChangesOffline: "કનેક્શન નથી, તેથી કંઈ મોકલી શકાશે નહીં.",
     checkFields: "કૃપા કરીને નિશાન કરેલી વિગતો સુધારો.",
     unreachable: "સર્વર સાથે સંપર્ક થતો નથી",
     unexpected: "કંઈક ખોટું થયું. કૃપા કરીને ફરી પ્રયાસ કરો.",

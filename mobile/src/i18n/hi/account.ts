@@ -25,7 +25,7 @@ export const account: Translated<typeof english.account> = {
     phone: "नया फ़ोन नंबर",
     email: "नया ई-मेल पता",
     confirm: "खाता ले जाएँ",
-    done: "खाता नए नंबर या ई-मेल पर आ गया।",
+    done: "खाता अब {{to}} पर है।",
     notice: "एडमिन ने आपका खाता नए नंबर या ई-मेल पर कर दिया है।",
   },
 

@@ -28,7 +28,7 @@ export const general: Translated<typeof english.general> = {
     clearSearch: "खोज मिटाएँ",
     savedData: "सहेजी हुई जानकारी दिख रही है",
     needsConnection: "ऐप के फिर से जुड़ने पर आप यह कर सकेंगे।",
-    noChangesOffline: "कनेक्शन नहीं है। आप पढ़ सकते हैं, पर कुछ सहेज या भेज नहीं सकते।",
+    noChangesOffline: "कनेक्शन नहीं है, इसलिए कुछ भेजा नहीं जा सकता।",
     checkFields: "कृपया चिह्नित जानकारी सुधारें।",
     unreachable: "सर्वर से संपर्क नहीं हो पा रहा",
     unexpected: "कुछ गड़बड़ हुई। कृपया फिर कोशिश करें।",

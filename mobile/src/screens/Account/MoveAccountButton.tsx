@@ -8,6 +8,7 @@ import { useCommunity } from "../../api/members.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Choices } from "../../components/Chips";
+import { formatIdentifier } from "../../format/identifiers";
 import { FormDialog } from "../../forms/FormDialog";
 import { FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
@@ -26,8 +27,9 @@ function MoveDialog({ memberId, onClose }: { memberId: string; onClose: () => vo
   const move = useMoveAccount();
 
   const save = form.submit(async ({ identifier, reason }) => {
-    await move.run({ params: { id: memberId }, body: { [method]: identifier, reason } });
-    showToast(t("account.move.done"));
+    const to = { [method]: identifier };
+    await move.run({ params: { id: memberId }, body: { ...to, reason } });
+    showToast(t("account.move.done", { to: formatIdentifier(to) }));
     onClose();
   });
 

@@ -1,5 +1,4 @@
 import { oneTimeCode, RESEND_AFTER_SECONDS, type IdentifierInput } from "@hub/contract/auth";
-import { formatPhone } from "@hub/contract/phone";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Column } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
+import { formatIdentifier } from "../../format/identifiers";
 import { FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 
@@ -39,9 +39,7 @@ export function CodeForm({ sentTo, confirmLabel, writes, onCode, onResend, onBac
 
   return (
     <Column>
-      <AppText>
-        {t("auth.codeSent", { to: sentTo.phone ? formatPhone(sentTo.phone).replaceAll(" ", "\u00A0") : sentTo.email })}
-      </AppText>
+      <AppText>{t("auth.codeSent", { to: formatIdentifier(sentTo) })}</AppText>
       <FormText
         control={form.control}
         name="code"
