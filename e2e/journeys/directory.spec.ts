@@ -23,7 +23,7 @@ test("acceptance check 7: a listing appears once an admin verifies it", async ({
   await pickFiles(page, "Choose a file", { name: "degree.pdf", mimeType: "application/pdf", buffer: PDF });
   await expect(shown(page, "degree.pdf")).toBeVisible();
   await press(page, "Submit for verification");
-  await expect(shown(page, "Waiting for verification")).toBeVisible();
+  await expect(shown(page, /^Waiting$/)).toBeVisible();
   await press(page, "Back");
   await expect(shown(page, "No verified professionals")).toBeVisible();
 
@@ -54,7 +54,7 @@ test("a rejected listing shows the admin's reason, and is mended and resubmitted
   await press(page, "Back");
   await press(page, "Keep editing");
   await press(page, "Submit for verification");
-  await expect(shown(page, "Waiting for verification")).toBeVisible();
+  await expect(shown(page, /^Waiting$/)).toBeVisible();
   expect((await ok(admin.get("/admin/professionals"))).items).toMatchObject([
     { id, regNo: "RMC-2002", rejectReason: null },
   ]);

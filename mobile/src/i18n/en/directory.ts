@@ -36,7 +36,7 @@ export const directory = {
     resubmit: "Edit and resubmit",
     recheckHint:
       "If you change the profession or the registration number, the listing is hidden until it is verified again.",
-    status: { pending: "Waiting for verification", verified: "Verified", rejected: "Rejected" },
+    status: { pending: "Waiting", verified: "Verified", rejected: "Rejected" },
     pending: "An admin will check your listing. Members cannot see it until then.",
     verified: "Members can find you in the directory.",
     rejected: "The admin's reason: {{reason}}",
@@ -44,7 +44,7 @@ export const directory = {
   review: {
     title: "Professional verification",
     statusFilter: "Status",
-    empty: "No listings with this status. New ones arrive under “Waiting for verification”.",
+    empty: "No listings with this status. New ones arrive under “Waiting”.",
     verify: "Verify",
     reject: "Reject",
     verified: "Listing verified",

@@ -69,7 +69,7 @@ export const directory: Translated<typeof english.directory> = {
     address: "સરનામું",
     lat: "અક્ષાંશ (વૈકલ્પિક)",
     lng: "રેખાંશ (વૈકલ્પિક)",
-    positionHint: "જેમ કે 26.9124. આના વિના નકશો સરનામાથી શોધે છે.",
+    positionHint: "ખાલી રાખશો તો નકશો સરનામાથી શોધશે. ઉદાહરણ: 26.9124",
     contacts: "સંપર્ક",
     contactLabel: "સંપર્ક {{number}}: નામ કે હોદ્દો",
     contactPhone: "સંપર્ક {{number}}: ફોન નંબર",

@@ -11,6 +11,7 @@ import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { formatCity } from "../../format/places";
 import { FormCity, FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 import { RecordForm } from "../Admin/records/RecordForm";
@@ -26,7 +27,7 @@ function SthanakEditor({ record, title }: EditorProps<Sthanak>) {
   const form = useSchemaForm(schema, {
     name: record?.name ?? "",
     address: record?.address ?? "",
-    city: record?.city ?? "",
+    city: formatCity(record?.city ?? ""),
     lat: String(record?.lat ?? ""),
     lng: String(record?.lng ?? ""),
     contacts: record?.contacts ?? [],

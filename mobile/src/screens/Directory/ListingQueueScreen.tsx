@@ -19,13 +19,7 @@ export default function ListingQueueScreen() {
       <PagedList
         pages={useListingQueue(status)}
         header={
-          <Choices
-            scrolls
-            label={t("directory.review.statusFilter")}
-            options={options}
-            value={status}
-            onChange={setStatus}
-          />
+          <Choices label={t("directory.review.statusFilter")} options={options} value={status} onChange={setStatus} />
         }
         empty={t("directory.review.empty")}
         renderItem={(listing) => (

@@ -15,9 +15,11 @@ import { callPhone } from "../../device/links";
 import { openMap } from "../../device/maps";
 import { formatCity } from "../../format/places";
 import { useParams } from "../../navigation/hooks";
+import { useIsTextLarge } from "../../theme/large-text";
 
 function SthanakDetails({ sthanak: { name, address, city, lat, lng, contacts } }: { sthanak: Sthanak }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <>
       <Card>
@@ -34,7 +36,7 @@ function SthanakDetails({ sthanak: { name, address, city, lat, lng, contacts } }
       {contacts.map(({ label, phone }, index) => (
         <Card key={index}>
           <Row wrap spread>
-            <Column gap="none" style={styles.contact}>
+            <Column gap="none" style={[styles.contact, isTextLarge && styles.wholeLine]}>
               <AppText variant="strong">{label}</AppText>
               <AppText selectable>{formatPhone(phone)}</AppText>
             </Column>
@@ -66,4 +68,7 @@ export default function SthanakScreen() {
   );
 }
 
-const styles = StyleSheet.create({ contact: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" } });
+const styles = StyleSheet.create({
+  contact: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
+  wholeLine: { flexBasis: "100%" },
+});

@@ -19,7 +19,7 @@ export function AuthorLine({ author, detail, action }: { author: Person; detail:
         <Picture round url={author.photoUrl} name={author.deleted ? "" : author.name} size={TOUCH_TARGET} />
       )}
       <Column grow gap="none">
-        <AppText variant="strong" color={author.deleted ? "quiet" : "text"} numberOfLines={2}>
+        <AppText variant="strong" color={author.deleted ? "quiet" : "text"}>
           {nameOf(author)}
         </AppText>
         <AppText variant="small" color="quiet">

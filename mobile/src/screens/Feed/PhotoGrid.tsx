@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, View } from "react-native";
@@ -12,6 +11,7 @@ import { IconButton } from "../../components/Button";
 import { Row } from "../../components/Layout";
 import { Picture } from "../../components/Picture";
 import { Tappable } from "../../components/Tappable";
+import { RemoteImage } from "../../device/RemoteImage";
 import { colors } from "../../theme/colors";
 import { space } from "../../theme/metrics";
 
@@ -34,14 +34,9 @@ function PhotoViewer({ urls, index, onShow }: ViewerProps) {
           <AppText variant="heading">{position}</AppText>
           <IconButton icon={XMarkIcon} color="text" label={t("common.close")} onPress={close} />
         </Row>
-        <Image
-          source={{ uri: absoluteUrl(urls[index] ?? "") }}
-          accessibilityLabel={position}
-          contentFit="contain"
-          // A reported matrimonial photo is private, and must not be left on the disk.
-          cachePolicy="memory"
-          style={styles.photo}
-        />
+        <View style={styles.photo}>
+          <RemoteImage uri={absoluteUrl(urls[index] ?? "")} label={position} fit="contain" />
+        </View>
         {urls.length > 1 && (
           <Row spread style={styles.bar}>
             <IconButton

@@ -17,16 +17,18 @@ import { useDraft } from "../../forms/use-draft";
 import { useSchemaForm } from "../../forms/use-form";
 import { useGoBack, useParams } from "../../navigation/hooks";
 import { showToast } from "../../store/toast.store";
+import { useIsTextLarge } from "../../theme/large-text";
 import { space, TOUCH_TARGET } from "../../theme/metrics";
 import { Byline } from "./Byline";
 import { PostCard } from "./PostCard";
 
 function CommentCard({ comment }: { comment: Comment }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const deletion = useDeleteComment(comment.postId);
   const remove = () => deletion.fire({ params: { id: comment.id } }, () => showToast(t("feed.comment.deleted")));
   return (
-    <Card style={styles.comment}>
+    <Card style={[styles.comment, !isTextLarge && styles.indented]}>
       <Byline kind="comment" item={comment} deleting={deletion.busy} onDelete={remove} />
       <AppText selectable>{comment.body}</AppText>
     </Card>
@@ -96,7 +98,8 @@ export default function PostScreen() {
 }
 
 const styles = StyleSheet.create({
-  comment: { marginLeft: space.xl, padding: space.md },
+  comment: { padding: space.md },
+  indented: { marginLeft: space.xl },
   form: { alignItems: "flex-end" },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, maxHeight: 3 * TOUCH_TARGET, paddingVertical: space.sm },
 });

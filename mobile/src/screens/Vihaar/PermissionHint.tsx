@@ -4,6 +4,7 @@ import { queryClient } from "../../api/query-client";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { askNotificationPermission, notificationPermission } from "../../device/notifications";
+import { SettingsButton } from "../../device/SettingsButton";
 
 const queryKey = ["notification permission"];
 
@@ -22,6 +23,7 @@ export function PermissionHint() {
       {permission === "askable" && (
         <Button kind="secondary" label={t("directory.alerts.allow")} onPress={askToNotify} />
       )}
+      {permission === "denied" && <SettingsButton />}
     </Notice>
   );
 }
