@@ -17,6 +17,8 @@ export default defineConfig(
     plugins: { "@typescript-eslint": typescript.plugin },
     languageOptions: { parser: typescript.parser },
   },
+  // Expo loads its configuration as CommonJS.
+  { files: ["mobile/*.js", "mobile/plugins/*.js"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   {
     // The type check already resolves every import, and does it faster.
     files: ["mobile/**"],
