@@ -51,7 +51,7 @@ function layoutFaults() {
   function splitWords({ childNodes }) {
     const range = document.createRange();
     return [...childNodes]
-      .flatMap((node) => [...(node.data ?? "").matchAll(/[\p{L}\p{M}\d₹,.@]+/gu)].map((word) => ({ node, word })))
+      .flatMap((node) => [...(node.data ?? "").matchAll(/[\p{L}\p{M}\d₹,.@/]+/gu)].map((word) => ({ node, word })))
       .filter(({ node, word }) => {
         range.setStart(node, word.index);
         range.setEnd(node, word.index + word[0].length);
@@ -71,6 +71,7 @@ function layoutFaults() {
       .filter(sticksOut)
       .map((element) => `${nameOf(element)} sticks out sideways`),
     ...visible("[dir=auto]")
+      .filter((text) => getComputedStyle(text).webkitLineClamp === "none")
       .flatMap(splitWords)
       .map((word) => `"${word}" is split across lines`),
     ...visible(CONTROLS)

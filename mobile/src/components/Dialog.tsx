@@ -34,7 +34,10 @@ export function Dialog({ title, footer, onClose, children }: Props) {
           onPress={Keyboard.dismiss}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+        >
           <Scroller style={styles.content}>
             <AppText variant="heading">{title}</AppText>
             {children}

@@ -7,12 +7,12 @@ import { useMoveAccount } from "../../api/account.api";
 import { useCommunity } from "../../api/members.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
-import { Choices } from "../../components/Chips";
 import { formatIdentifier } from "../../format/identifiers";
 import { FormDialog } from "../../forms/FormDialog";
 import { FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 import { showToast } from "../../store/toast.store";
+import { MethodChoices } from "../Auth/MethodChoices";
 
 const SCHEMAS = {
   phone: z.object({ identifier: phone, ...reasonBody.shape }),
@@ -43,14 +43,7 @@ function MoveDialog({ memberId, onClose }: { memberId: string; onClose: () => vo
       onClose={onClose}
     >
       <AppText>{t("account.move.effect")}</AppText>
-      {methods.length > 1 && (
-        <Choices
-          label={t("auth.method")}
-          options={methods.map((value) => ({ value, label: t(`auth.${value}`) }))}
-          value={method}
-          onChange={setMethod}
-        />
-      )}
+      <MethodChoices methods={methods} value={method} onChange={setMethod} />
       <FormText
         control={form.control}
         name="identifier"

@@ -4,11 +4,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button } from "../../components/Button";
-import { Choices } from "../../components/Chips";
 import { Column } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
+import { MethodChoices } from "./MethodChoices";
 
 const SCHEMAS = { phone: z.object({ identifier: phone }), email: z.object({ identifier: email }) };
 const KEYBOARDS = { phone: "tel", email: "email" } as const;
@@ -45,18 +45,10 @@ function MethodForm({ method, writes, onSend }: { method: SignInMethod } & Omit<
 
 /** Asks for the phone number or e-mail address that a code goes to. */
 export function IdentifierForm({ methods, ...props }: Props) {
-  const { t } = useTranslation();
   const [method, setMethod] = useState(methods[0] ?? "email");
   return (
     <Column>
-      {methods.length > 1 && (
-        <Choices
-          label={t("auth.method")}
-          options={methods.map((value) => ({ value, label: t(`auth.${value}`) }))}
-          value={method}
-          onChange={setMethod}
-        />
-      )}
+      <MethodChoices methods={methods} value={method} onChange={setMethod} />
       <MethodForm key={method} method={method} {...props} />
     </Column>
   );
