@@ -18,6 +18,8 @@ async function writeServiceWorker() {
     globIgnores: ["assets/sentry*"],
     dontCacheBustURLsMatching: /^assets\//,
     navigateFallback: "/app/index.html",
+    // An open tab of the earlier release still finds its files in the browser's cache, or else reloads.
+    skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -1,28 +1,107 @@
 import { ok } from "../../backend/tests/support/api";
-import { expect, openTab, press, shown, test } from "../support/fixtures";
+import { STHANAK, submitListing } from "../../backend/tests/support/directory";
+import { publish } from "../../backend/tests/support/feed";
+import { addBenefit, redeem } from "../../backend/tests/support/points";
+import { choose, expect, openTab, press, shown } from "../support/fixtures";
+import { test, workerInstalled } from "../support/gateway";
 
-test("the web app starts offline with the saved card and an opened text", async ({ hub, openApp }) => {
+const SAVED = "Showing saved data";
+const TEXT = { kind: "knowledge", title: "A first vow", body: "Harm no living being." };
+
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const writeButton = (page) => page.getByRole("button", { name: "Write a post" });
+
+/** The first thing that the server says on a socket is that it is ready. */
+const socketReady = (page) =>
+  new Promise((resolve) => page.on("websocket", (socket) => socket.on("framereceived", resolve)));
+
+/** A member with something to save on each screen, and the walk that looks at all of it, ending on the feed. */
+async function furnish(hub) {
+  const admin = await hub.admin();
   const member = await hub.join({ name: "Asha Shah" });
-  const [arti] = (await ok(member.get("/content?kind=arti"))).items;
-  const firstLine = (await ok(member.get(`/content/${arti.id}`))).body.split("\n")[0];
-  const page = await openApp(member, "me", { serviceWorkers: "allow" });
-  await expect(shown(page, "Asha Shah")).toBeVisible();
-  await openTab(page, "Dharma");
-  await page.getByRole("radio", { name: "Artis" }).click();
-  await press(page, arti.title);
-  await expect(shown(page, firstLine)).toBeVisible();
-  await expect
-    .poll(() =>
-      page.evaluate(
-        () => !!navigator.serviceWorker.controller && localStorage.getItem("member.queries")?.includes("Asha Shah"),
-      ),
-    )
-    .toBe(true);
+  await publish(admin, "Paryushan begins on Monday", [await admin.upload("post")]);
+  const listing = await submitListing(await hub.join({ name: "Kavita Mehta" }));
+  await ok(admin.post(`/admin/professionals/${listing.id}/verify`));
+  await ok(admin.post("/admin/sthanaks", STHANAK));
+  await ok(admin.post("/admin/content", TEXT));
+  const benefit = await addBenefit(admin, { pointsCost: 0 });
+  const { code } = await ok(redeem(member, benefit));
 
-  await page.context().setOffline(true);
+  async function walk(page, ...everywhere) {
+    async function see(words) {
+      for (const text of [words, ...everywhere]) await expect(shown(page, text)).toBeVisible();
+    }
+    await see("Paryushan begins on Monday");
+    await expect(page.locator("img[src*=_thumb]").first()).toHaveJSProperty("naturalWidth", 64);
+    await openTab(page, "Directory");
+    await see("Kavita Mehta");
+    await choose(page, "Sthanaks");
+    await see(STHANAK.name);
+    await openTab(page, "Dharma");
+    await press(page, TEXT.title);
+    await see(TEXT.body);
+    await press(page, "Back");
+    await openTab(page, "Me");
+    await see(member.member.card.memberNo);
+    await press(page, benefit.title);
+    await see(new RegExp(code.match(/\w/g).join("\\W?")));
+    await press(page, "Back");
+    await openTab(page, "Feed");
+  }
+  return { admin, member, walk };
+}
+
+test("a cold start shows what was saved whichever way the server is out of reach, and catches up after", async ({
+  hub,
+  gateway,
+  openApp,
+}) => {
+  const { admin, member, walk } = await furnish(hub);
+  const page = await openApp(member, "feed", gateway.options);
+  await workerInstalled(page);
+  // Pictures are saved once the worker serves the page.
   await page.reload();
-  await expect(shown(page, firstLine)).toBeVisible();
-  await expect(shown(page, "Showing saved data")).toBeVisible();
-  await page.goto("me");
-  await expect(shown(page, "Asha Shah")).toBeVisible();
+  await walk(page);
+  await expect.poll(() => stored(page)).toMatch(/Kavita Mehta/);
+
+  const context = page.context();
+  for (const fault of ["offline", "hanging", "refusing", "bad gateway"])
+    await test.step(fault, async () => {
+      await page.goto("about:blank");
+      await (fault === "offline" ? context.setOffline(true) : gateway.fail(fault));
+      await publish(admin, `Missed while ${fault}`);
+      await page.goto("feed");
+      await walk(page, SAVED);
+      // A server that hangs counts as gone only once a request has timed out.
+      if (fault !== "hanging") {
+        await expect(writeButton(page)).toBeDisabled();
+        await expect(shown(page, "once the app is connected again")).toBeVisible();
+      }
+
+      const reconnected = fault !== "hanging" && socketReady(page);
+      await (fault === "offline" ? context.setOffline(false) : gateway.recover());
+      await expect(shown(page, `Missed while ${fault}`)).toBeVisible();
+      await expect(shown(page, SAVED)).toBeHidden();
+      await expect(writeButton(page)).toBeEnabled();
+      if (!reconnected) return;
+      await reconnected;
+      await publish(admin, `Live after ${fault}`);
+      await expect(shown(page, `Live after ${fault}`)).toBeVisible();
+    });
+
+  await test.step("an idle app notices that the server has gone", async () => {
+    gateway.fail("refusing");
+    await expect(writeButton(page)).toBeDisabled();
+  });
+
+  await test.step("signing out, even now, leaves nothing of the member's behind", async () => {
+    await page.goto("settings");
+    await press(page, "Sign out");
+    await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+    await expect.poll(() => page.evaluate(() => caches.has("pictures"))).toBe(false);
+    gateway.recover();
+    await expect(page.getByRole("button", { name: "Send code" })).toBeVisible();
+    await expect.poll(() => stored(page)).toContain("/community");
+    expect(await stored(page)).not.toMatch(/Asha|Paryushan|Kavita|Mahavir|Harm no|Samayik|Token/);
+  });
 });

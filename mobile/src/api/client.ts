@@ -1,6 +1,7 @@
 import { authEndpoints } from "@hub/contract/auth";
 import { PATH_PARAM, type Endpoint, type ParamsOf, type ReplyOf } from "@hub/contract/endpoint";
 import type { ErrorReply } from "@hub/contract/errors";
+import { systemEndpoints } from "@hub/contract/system";
 import { create, type AxiosRequestConfig } from "axios";
 import type { z } from "zod";
 import { appendFile } from "../device/form-file";
@@ -122,3 +123,10 @@ export async function call<E extends Endpoint>(
   };
   return (await (endpoint.access === "open" ? send(request) : sendSignedIn(request))) as Output<E>;
 }
+
+/** Like any request, this also updates what the app knows of the connection. */
+export const probeServer = () =>
+  call(systemEndpoints.health, {}).then(
+    () => true,
+    () => false,
+  );

@@ -2,6 +2,8 @@ import { queryClient } from "../api/query-client";
 import { navigationRef } from "../navigation/navigation-ref";
 
 const CHECK_EVERY_MS = 3_600_000;
+/** The address bar follows a navigation a moment later. */
+const ADDRESS_FOLLOWS_MS = 250;
 const RELOADED_KEY = "reloadedAt";
 const RELOAD_AGAIN_AFTER_MS = 60_000;
 
@@ -22,29 +24,22 @@ async function followReleases(workers: ServiceWorkerContainer): Promise<void> {
   // The first worker only starts to serve the release that is already running.
   let controlled = workers.controller !== null;
   let outdated = false;
-  let asked = false;
+  const reloadAtRest = () => outdated && atRest() && location.reload();
+
+  // Only between screens or out of sight, so that the page never reloads under someone who is reading.
+  navigationRef.addListener("state", () => setTimeout(reloadAtRest, ADDRESS_FOLLOWS_MS));
+  document.addEventListener("visibilitychange", () => document.hidden && reloadAtRest());
   workers.addEventListener("controllerchange", () => {
     outdated = controlled;
     controlled = true;
-    if (asked || document.hidden) moveOn();
+    if (document.hidden) reloadAtRest();
   });
 
   await workers.register("/app/service-worker.js");
   const registration = await workers.ready;
   const check = () => void registration.update().catch(() => undefined);
-
-  function moveOn() {
-    if (!atRest()) return;
-    if (outdated) return location.reload();
-    asked = registration.waiting !== null;
-    registration.waiting?.postMessage({ type: "SKIP_WAITING" });
-  }
-
-  // Only between screens or out of sight, so that the page never reloads under someone who is reading.
-  navigationRef.addListener("state", moveOn);
-  document.addEventListener("visibilitychange", () => (document.hidden ? moveOn() : check()));
+  document.addEventListener("visibilitychange", check);
   setInterval(check, CHECK_EVERY_MS);
-  moveOn();
 }
 
 /** Installs the worker that lets the app start offline, and moves to a new release when that loses nothing. */

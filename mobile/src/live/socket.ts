@@ -1,5 +1,5 @@
 import { SOCKET_UNAUTHORIZED, type LiveEvent } from "@hub/contract/notifications";
-import { replaceAccessToken } from "../api/client";
+import { probeServer, replaceAccessToken } from "../api/client";
 import { SERVER_URL } from "../device/server-url";
 import { currentSession } from "../store/session.store";
 
@@ -31,6 +31,8 @@ export function keepSocketOpen({ onEvent, onReconnected }: SocketHandlers): () =
     socket.onclose = ({ code }) => {
       // A failed refresh is tried again at the next refusal.
       if (code === SOCKET_UNAUTHORIZED) replaceAccessToken(token).catch(() => undefined);
+      // Without this, an idle app would not notice that the server has gone.
+      else if (failures > 0) void probeServer();
       // The jitter keeps a restarted server from meeting every phone at once.
       retry = setTimeout(connect, Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.5 + Math.random()));
     };

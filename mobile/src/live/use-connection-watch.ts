@@ -1,21 +1,25 @@
-import { systemEndpoints } from "@hub/contract/system";
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { call } from "../api/client";
+import { probeServer } from "../api/client";
 import { queryClient } from "../api/query-client";
 import { watchNetwork } from "../device/network";
 import { useConnected, useConnection } from "../store/connection.store";
 
 const PROBE_EVERY_MS = 3000;
 
-const probe = () => void call(systemEndpoints.health, {}).catch(() => undefined);
-
 /** Notices losing and regaining the server, and refetches on its return and on coming to the foreground. */
 export function useConnectionWatch(): void {
   const connected = useConnected();
 
-  useEffect(() => watchNetwork((online) => useConnection.setState({ online })), []);
+  useEffect(
+    () =>
+      watchNetwork((online) => {
+        if (online && !useConnection.getState().online) void probeServer();
+        useConnection.setState({ online });
+      }),
+    [],
+  );
 
   useEffect(() => {
     const watch = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
@@ -24,7 +28,7 @@ export function useConnectionWatch(): void {
 
   useEffect(() => {
     if (connected) return;
-    const probing = setInterval(probe, PROBE_EVERY_MS);
+    const probing = setInterval(probeServer, PROBE_EVERY_MS);
     return () => {
       clearInterval(probing);
       // A read still hanging from before would otherwise keep its screen waiting.

@@ -1,7 +1,6 @@
-import { systemEndpoints } from "@hub/contract/system";
 import { Component, Suspense, useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { call } from "../api/client";
+import { probeServer } from "../api/client";
 import { Button } from "../components/Button";
 import { Notice } from "../components/Notice";
 import { Loading } from "../components/QueryState";
@@ -11,10 +10,7 @@ import { useConnected } from "../store/connection.store";
 
 /** Only once the server answers, or the browser's error page would take the app's place. */
 const reloadIfReachable = (asked: boolean) =>
-  void call(systemEndpoints.health, {}).then(
-    () => reloadForMissingCode({ asked }),
-    () => undefined,
-  );
+  void probeServer().then((reachable) => reachable && reloadForMissingCode({ asked }));
 
 function MissingScreen() {
   const { t } = useTranslation();
