@@ -6,7 +6,7 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/tests/support/network.ts", "<rootDir>/tests/support/phone.ts"],
   moduleNameMapper: { "^ws$": require.resolve("ws") },
   transformIgnorePatterns: [
-    "node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|standard-navigation))",
+    "node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry/react-native|standard-navigation))",
   ],
 });
 
