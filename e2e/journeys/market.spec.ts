@@ -8,7 +8,7 @@ test("a buyer finds a product by its Hindi spelling and reaches WhatsApp, and th
   openApp,
 }) => {
   const { owner, store } = await openPaidStore(hub);
-  await stock(hub, store, ["Methi Khakhra", "Kaju Katli"]);
+  const [{ id }] = await stock(hub, store, [{ name: "Methi Khakhra", mrpMinor: 14_100 }, "Kaju Katli"]);
   const page = await openApp(await hub.join(), "market");
   await page.context().route("https://wa.me/**", (route) => route.fulfill({ body: "" }));
 
@@ -16,6 +16,9 @@ test("a buyer finds a product by its Hindi spelling and reaches WhatsApp, and th
   await fill(page, { "Search products": "खाखरा" });
   await expect(shown(page, "Kaju Katli")).toBeHidden();
   await press(page, "Methi Khakhra");
+  await expect(shown(page, "14% off")).toBeVisible();
+  const [shared] = await Promise.all([page.context().waitForEvent("page"), press(page, "Send on WhatsApp")]);
+  await expect(shared).toHaveURL(new RegExp(`app%2Fmarket%2Fproducts%2F${id}$`));
   await press(page, "Contact seller");
   const [chat] = await Promise.all([page.context().waitForEvent("page"), press(page, "Message on WhatsApp")]);
   await expect(chat).toHaveURL(/wa\.me\/919876543210\?text=.*Methi%20Khakhra/);

@@ -1,3 +1,4 @@
+import type { Business } from "@hub/contract/market";
 import { STORE_CATEGORIES } from "@hub/contract/stores";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +18,8 @@ import { OpenStoreInvitation } from "./OpenStoreInvitation";
 import { ProductGrid } from "./ProductGrid";
 
 const VIEWS = ["products", "businesses"] as const;
+
+const drawBusiness = (business: Business) => <BusinessCard business={business} />;
 
 export default function MarketScreen() {
   const { t } = useTranslation();
@@ -70,12 +73,7 @@ export default function MarketScreen() {
       {view === "products" ? (
         <ProductGrid pages={products} header={header} empty={empty} footer={<OpenStoreInvitation />} />
       ) : (
-        <PagedList
-          pages={businesses}
-          header={header}
-          empty={empty}
-          renderItem={(business) => <BusinessCard business={business} />}
-        />
+        <PagedList pages={businesses} header={header} empty={empty} renderItem={drawBusiness} />
       )}
     </Screen>
   );

@@ -41,10 +41,12 @@ function ProductTile({ product }: { product: Tile }) {
   );
 }
 
+const drawTile = (product: Tile) => <ProductTile product={product} />;
+
 export function ProductGrid(props: Omit<ComponentProps<typeof PagedList<Tile>>, "renderItem" | "columns">) {
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const columns = width >= 2 * NARROWEST_TILE * useTextGrowth() ? 2 : 1;
-  return <PagedList {...props} columns={columns} renderItem={(product) => <ProductTile product={product} />} />;
+  return <PagedList {...props} columns={columns} renderItem={drawTile} />;
 }
 
 const styles = StyleSheet.create({
