@@ -100,10 +100,8 @@ test("an owner re-prices, restocks, edits, duplicates, hides and deletes from th
   await expect(page.getByRole("switch")).toHaveCount(1);
   await press(page, "Select many");
   await press(page, "Select all");
-  await press(page, "Change 1 product");
   await press(page, "Delete");
-  await expect(shown(page, "Delete this product?")).toBeVisible();
-  await press(page, "Delete");
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
   await expect(shown(page, "No product matches")).toBeVisible();
   expect(await products()).toMatchObject([
     { id, priceMinor: 64_000, inStock: false, unit: "1 kg", description: "From the other phone" },

@@ -34,7 +34,6 @@ export const products = {
     markOutOfStock: "Mark out of stock",
     hide: "Hide from buyers",
     show: "Show to buyers",
-    delete: "Delete",
   },
   form: {
     editTitle: "Edit product",

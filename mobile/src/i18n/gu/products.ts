@@ -38,7 +38,6 @@ export const products: Translated<typeof english.products> = {
     markOutOfStock: "“સ્ટોકમાં નથી” કરો",
     hide: "ગ્રાહકોથી છુપાવો",
     show: "ગ્રાહકોને બતાવો",
-    delete: "કાઢી નાખો",
   },
   form: {
     editTitle: "ઉત્પાદનમાં ફેરફાર",

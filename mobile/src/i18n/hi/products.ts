@@ -38,7 +38,6 @@ export const products: Translated<typeof english.products> = {
     markOutOfStock: "“स्टॉक में नहीं” करें",
     hide: "ग्राहकों से छिपाएँ",
     show: "ग्राहकों को दिखाएँ",
-    delete: "हटाएँ",
   },
   form: {
     editTitle: "उत्पाद में बदलाव",

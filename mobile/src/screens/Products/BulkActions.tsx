@@ -1,12 +1,16 @@
 import { BULK_ACTIONS, type BulkAction } from "@hub/contract/products";
 import { t } from "i18next";
 import { useState } from "react";
+import TrashIcon from "react-native-heroicons/outline/TrashIcon";
 import { useBulkChange } from "../../api/products.api";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
+import { Row } from "../../components/Layout";
 import { confirm } from "../../store/dialog.store";
 import { showToast } from "../../store/toast.store";
 import { ProductFailure } from "./LimitNotice";
+
+const EDITS = BULK_ACTIONS.filter((action) => action !== "delete");
 
 export const confirmDeleting = (count: number) =>
   confirm({
@@ -34,18 +38,36 @@ export function BulkActions({ storeId, ids, onDone }: { storeId: string; ids: st
   return (
     <>
       <ProductFailure error={failure} />
-      <Button writes label={label} disabled={ids.length === 0} busy={change.busy} onPress={() => setChoosing(true)} />
+      <Row gap="sm">
+        <Button
+          grow
+          writes
+          label={label}
+          disabled={ids.length === 0}
+          busy={change.busy}
+          onPress={() => setChoosing(true)}
+        />
+        {/* Outside the dialog, since iOS may not show the question while another dialog is closing. */}
+        <IconButton
+          writes
+          icon={TrashIcon}
+          color="danger"
+          label={t("common.delete")}
+          disabled={ids.length === 0 || change.busy}
+          onPress={() => apply("delete")}
+        />
+      </Row>
       {choosing && (
         <Dialog
           title={label}
           onClose={() => setChoosing(false)}
           footer={<Button kind="plain" label={t("common.cancel")} onPress={() => setChoosing(false)} />}
         >
-          {BULK_ACTIONS.map((action) => (
+          {EDITS.map((action) => (
             <Button
               key={action}
               writes
-              kind={action === "delete" ? "danger" : "secondary"}
+              kind="secondary"
               label={t(`products.bulk.${action}`)}
               onPress={() => apply(action)}
             />
