@@ -1,4 +1,5 @@
 import { blankAsNull, typedNumber } from "@hub/contract/fields";
+import { formatPhone } from "@hub/contract/phone";
 import {
   latitude,
   longitude,
@@ -30,7 +31,7 @@ function SthanakEditor({ record, title }: EditorProps<Sthanak>) {
     city: formatCity(record?.city ?? ""),
     lat: String(record?.lat ?? ""),
     lng: String(record?.lng ?? ""),
-    contacts: record?.contacts ?? [],
+    contacts: record?.contacts.map(({ label, phone }) => ({ label, phone: formatPhone(phone) })) ?? [],
   });
   const { control } = form;
   const contacts = useFieldArray({ control, name: "contacts" });
