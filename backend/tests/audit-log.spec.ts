@@ -27,9 +27,14 @@ const RECORDS = [
 ];
 
 for (const [path, thing, fields, name] of RECORDS) {
-  test(`an entry about /${path} names its record`, async () => {
-    await ok(admin.post(`/admin/${path}`, fields));
+  test(`an entry about /${path} names its record, also once that is deleted`, async () => {
+    const { id } = await ok(admin.post(`/admin/${path}`, fields));
     assert.deepEqual(subjectsOf(await latest(1)), [[`${thing}.created`, name]]);
+    await ok(admin.delete(`/admin/${path}/${id}`));
+    assert.deepEqual(
+      (await latest(2)).map(({ action, subject, note }) => [action, subject, note]),
+      ["created", "deleted"].map((what) => [`${thing}.${what}`, name, null]),
+    );
   });
 }
 

@@ -28,7 +28,7 @@ const auditLine = z.object({
   action: z.string(),
   actorName: z.string().nullable(),
   targetId: id.nullable(),
-  /** The name of the member, store, plan or benefit concerned. */
+  /** The name of the member or record concerned. Never given for a matrimonial profile. */
   subject: z.string().nullable(),
   data: notification.shape.data,
   note: z.string().nullable(),

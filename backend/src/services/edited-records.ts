@@ -20,11 +20,13 @@ export function asEditor<Written extends { id: string }>(
   });
 }
 
+/** The entry keeps the record's name as its note, since the log can no longer look it up. */
 export const recordRemover =
-  (table: PgTable & { id: PgColumn }, action: string) =>
-  async (ctx: Context, admin: Actor, id: string): Promise<void> => {
-    await asEditor(ctx, admin, action, async (ctx) => {
-      found(await ctx.db.delete(table).where(eq(table.id, id)).returning({ id: table.id }));
-      return { id };
+  (table: PgTable & { id: PgColumn }, name: PgColumn, action: string) =>
+  (ctx: Context, admin: Actor, id: string): Promise<void> => {
+    requireAdmin(admin);
+    return inTransaction(ctx, async (ctx) => {
+      const removed = found(await ctx.db.delete(table).where(eq(table.id, id)).returning({ name }));
+      await audit(ctx, admin, { action, targetId: id, reason: String(removed.name) });
     });
   };

@@ -8,7 +8,7 @@ import { freePort } from "../support/program";
 const outputOf = (program, ...words) => execFileSync(program, words, { encoding: "utf8" }).trim();
 
 /** A PostgreSQL cluster that nothing else uses, with fsync on. It goes when this process ends. */
-export async function startOwnPostgres() {
+export async function startOwnPostgres(settings = {}) {
   const programs = outputOf("pg_config", "--bindir");
   const folder = mkdtempSync(join(tmpdir(), "hub-postgres-"));
   // PostgreSQL refuses to run as root.
@@ -18,7 +18,9 @@ export async function startOwnPostgres() {
   const run = (program, ...words) => promisify(execFile)(join(programs, program), words, options);
 
   const port = await freePort();
-  const start = () => run("pg_ctl", "start", "-l", "log", "-o", `-h 127.0.0.1 -p ${port} -k ${folder}`);
+  const tuning = Object.entries(settings).map(([name, value]) => `-c ${name}=${value}`);
+  const start = () =>
+    run("pg_ctl", "start", "-l", "log", "-o", `-h 127.0.0.1 -p ${port} -k ${folder} ${tuning.join(" ")}`);
   await run("initdb", "--auth=trust", "--username=postgres", "--encoding=UTF8", "--no-locale", "--no-sync");
   await start();
   process.on("exit", () => {

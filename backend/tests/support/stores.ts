@@ -49,13 +49,19 @@ export const UPI_SETTINGS = {
 let lastReference = 100_000_000_000;
 export const newReference = () => String(++lastReference);
 
-/** Sends a signed webhook. The signature's age is judged by the real clock. */
-export function sendWebhook(hub, type, data, { secret = UPI_SETTINGS.PAYMENT_WEBHOOK_SECRET, at = new Date() } = {}) {
+/** The signature's age is judged by the real clock. */
+export function signedWebhook(type, data, { secret = UPI_SETTINGS.PAYMENT_WEBHOOK_SECRET, at = new Date() } = {}) {
   const id = `msg_${randomUUID()}`;
   const body = JSON.stringify({ type, data });
-  return hub.guest.post("/payments/webhook", body, {
+  const headers = {
     "webhook-id": id,
     "webhook-timestamp": String(Math.floor(at.getTime() / 1000)),
     "webhook-signature": new Webhook(secret).sign(id, at, body),
-  });
+  };
+  return { body, headers };
+}
+
+export function sendWebhook(hub, type, data, signing?) {
+  const { body, headers } = signedWebhook(type, data, signing);
+  return hub.guest.post("/payments/webhook", body, headers);
 }

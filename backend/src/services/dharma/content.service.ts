@@ -64,4 +64,4 @@ export const updateContent = (ctx: Context, admin: Actor, id: string, changes: P
       .then(found),
   );
 
-export const removeContent = recordRemover(contentItems, "content.deleted");
+export const removeContent = recordRemover(contentItems, contentItems.title, "content.deleted");

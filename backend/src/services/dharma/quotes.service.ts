@@ -82,7 +82,7 @@ export const updateQuote = (
     return present({ ...before, ...found(updated) });
   });
 
-export const removeQuote = recordRemover(quotes, "quote.deleted");
+export const removeQuote = recordRemover(quotes, quotes.text, "quote.deleted");
 
 export async function markFavourite(ctx: Context, actor: Actor, quoteId: string): Promise<void> {
   await ctx.db

@@ -55,4 +55,4 @@ export const updateSthanak = (ctx: Context, admin: Actor, id: string, changes: P
     ),
   );
 
-export const removeSthanak = recordRemover(sthanaks, "sthanak.deleted");
+export const removeSthanak = recordRemover(sthanaks, sthanaks.name, "sthanak.deleted");

@@ -92,7 +92,7 @@ export const updateVihaar = (ctx: Context, admin: Actor, id: string, changes: Pa
     return entry;
   });
 
-export const removeVihaar = recordRemover(vihaarEntries, "vihaar.deleted");
+export const removeVihaar = recordRemover(vihaarEntries, vihaarEntries.title, "vihaar.deleted");
 
 export async function followVihaar(ctx: Context, actor: Actor, entryId: string): Promise<void> {
   await ctx.db
