@@ -367,8 +367,15 @@ CREATE TABLE "point_entries" (
 	"ref_id" uuid,
 	"once_key" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "point_entries_seq_unique" UNIQUE("seq"),
 	CONSTRAINT "point_entries_onceKey_unique" UNIQUE("once_key"),
 	CONSTRAINT "point_entries_balance_not_negative" CHECK ("point_entries"."balance_after" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "point_totals" (
+	"zone" text PRIMARY KEY NOT NULL,
+	"through_seq" bigint NOT NULL,
+	"months" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "products" (
@@ -605,6 +612,7 @@ CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> st
 CREATE INDEX "search_phrases_in_order" ON "search_phrases" USING btree ("phrase","age","store_id","previous");--> statement-breakpoint
 CREATE INDEX "search_products_keys_index" ON "search_products" USING gin ("keys") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "search_products_store_id_index" ON "search_products" USING btree ("store_id");--> statement-breakpoint
+CREATE INDEX "search_stores_keys_index" ON "search_stores" USING gin ("keys") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "search_words_form_spelling_index" ON "search_words" USING btree ("form","spelling");--> statement-breakpoint
 CREATE UNIQUE INDEX "matri_interests_one_per_pair" ON "matri_interests" USING btree (least("from_member_id", "to_member_id"),greatest("from_member_id", "to_member_id")) WHERE "matri_interests"."status" = 'declined' or ("matri_interests"."from_profile_id" is not null and "matri_interests"."to_profile_id" is not null);--> statement-breakpoint
 CREATE INDEX "matri_interests_from_member_id_created_at_index" ON "matri_interests" USING btree ("from_member_id","created_at");--> statement-breakpoint
@@ -613,11 +621,14 @@ CREATE INDEX "matri_interests_from_profile_id_seq_index" ON "matri_interests" US
 CREATE INDEX "matri_interests_to_profile_id_seq_index" ON "matri_interests" USING btree ("to_profile_id","seq");--> statement-breakpoint
 CREATE INDEX "matri_profiles_browse" ON "matri_profiles" USING btree ("review","gender","seq");--> statement-breakpoint
 CREATE INDEX "matri_profiles_by_city" ON "matri_profiles" USING btree (lower("city"),"gender","seq");--> statement-breakpoint
+CREATE INDEX "members_by_name" ON "members" USING gin (array_to_tsvector(array_remove(regexp_split_to_array(lower("name"), '[ .-]'), ''))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "members_absent" ON "members" USING btree ("id") WHERE "members"."suspended_at" is not null or "members"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "members_admins" ON "members" USING btree ("id") WHERE "members"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "membership_cards_valid_until_index" ON "membership_cards" USING btree ("valid_until");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_open_per_store" ON "payments" USING btree ("store_id") WHERE "payments"."status" in ('created', 'in_review');--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_per_reference" ON "payments" USING btree ("reference") WHERE "payments"."status" in ('in_review', 'succeeded');--> statement-breakpoint
 CREATE INDEX "payments_reference_index" ON "payments" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "payments_paid_on_index" ON "payments" USING btree ("paid_on");--> statement-breakpoint
 CREATE INDEX "payments_store_id_seq_index" ON "payments" USING btree ("store_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_status_seq_index" ON "payments" USING btree ("status","seq");--> statement-breakpoint
 CREATE INDEX "store_terms_store_id_ends_at_index" ON "store_terms" USING btree ("store_id","ends_at");--> statement-breakpoint
@@ -633,6 +644,8 @@ CREATE INDEX "reports_open" ON "reports" USING btree ("target_id","seq") WHERE "
 CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "stores_next_term_at_index" ON "stores" USING btree ("next_term_at");--> statement-breakpoint
 CREATE INDEX "stores_expires_at_index" ON "stores" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "stores_by_city" ON "stores" USING btree (lower("city"),"seq");--> statement-breakpoint
+CREATE INDEX "stores_by_category" ON "stores" USING btree (lower("category"),"seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "audit_notes_about_member_id_index" ON "audit_notes" USING btree ("about_member_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

@@ -8,8 +8,8 @@ import { guardFixedCode } from "./middleware/loopback.middleware";
 import { warnOfUntrustedProxy } from "./middleware/proxy.middleware";
 import { logRequests } from "./middleware/request-log.middleware";
 import { ROUTES } from "./routes";
+import { apiRouter } from "./routes/api-router";
 import { mediaFiles } from "./routes/media.routes";
-import { describeApi } from "./routes/openapi";
 import { webApp } from "./routes/web-app.routes";
 
 export function createApp(ctx: Context): Express {
@@ -17,6 +17,7 @@ export function createApp(ctx: Context): Express {
   const crashReportOrigins = SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [];
   const app = express()
     .set("etag", false)
+    .disable("x-powered-by")
     .set("trust proxy", TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES);
   if (mode === "serve") app.use(warnOfUntrustedProxy(ctx.log));
   if (ctx.log.isLevelEnabled("info")) app.use(logRequests(ctx.log));
@@ -35,12 +36,13 @@ export function createApp(ctx: Context): Express {
     cors({ origin: CORS_ORIGINS ?? mode === "local", exposedHeaders: ["Retry-After", "Content-Disposition"] }),
   );
 
-  for (const { endpoint, handlerFor } of ROUTES) app[endpoint.method](endpoint.path, handlerFor(ctx));
+  app.use(apiRouter(ctx, ROUTES));
 
   let apiDocument: object | undefined;
-  app.get("/openapi.json", (_request, response) =>
-    response.json((apiDocument ??= describeApi(ROUTES.map(({ endpoint }) => endpoint)))),
-  );
+  app.get("/openapi.json", async (_request, response) => {
+    const { describeApi } = await import("./routes/openapi");
+    response.json((apiDocument ??= describeApi(ROUTES.map(({ endpoint }) => endpoint))));
+  });
   app.use(mediaFiles(ctx), webApp());
   app.use((_request, _response, next) => next(new ApiError("NOT_FOUND")));
   return app.use(replyWithError(ctx.log));

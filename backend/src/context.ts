@@ -5,6 +5,7 @@ import type { MediaStore } from "./adapters/media/media-store";
 import type { Keys } from "./config/keys";
 import type { Settings } from "./config/settings";
 import type { Db } from "./db/database";
+import type { Session } from "./services/actor";
 import type { RateLimits } from "./services/rate-limits.service";
 
 export interface Clock {
@@ -23,6 +24,7 @@ export interface Context {
   codes: CodeSender;
   channels: Channels;
   limits: RateLimits;
+  authenticate(accessToken: string): Promise<Session>;
 }
 
 /** Runs `work` in the caller's transaction, or in a new one. Name its parameter `ctx` to hide the outer one. */

@@ -1,4 +1,3 @@
-import { createServer } from "node:http";
 import type { Logger } from "pino";
 import { channelSender } from "./adapters/codes/channel-sender";
 import { openChannels } from "./adapters/codes/channels";
@@ -13,10 +12,11 @@ import type { Settings } from "./config/settings";
 import type { Clock, Context } from "./context";
 import { adoptDatabase } from "./db/compatibility";
 import { openDatabase, type Database } from "./db/database";
-import { drain, listen } from "./http-server";
+import { drain, listen, serverFor } from "./http-server";
 import { JOBS } from "./jobs";
 import type { Job } from "./jobs/job";
 import { startScheduler } from "./jobs/scheduler";
+import { createAuthenticator } from "./services/auth/authenticator";
 import { loadStarterContent } from "./services/dharma/starter-content.service";
 import { createRateLimits } from "./services/rate-limits.service";
 
@@ -45,6 +45,7 @@ async function createContext(settings: Settings, database: Database, log: Logger
     codes: settings.mode === "local" ? terminalSender(settings) : channelSender(settings, channels),
     channels,
     limits: createRateLimits(database, settings, keys),
+    authenticate: createAuthenticator({ db: database.db, keys, clock }),
   };
 }
 
@@ -71,7 +72,7 @@ export async function startServer(
       return ctx;
     });
 
-    const server = createServer(createApp(ctx));
+    const server = serverFor(createApp(ctx));
     closers.push(() => drain(server));
     closers.push(await openSocketHub(ctx, database, server));
     return { ctx, port: await listen(server, settings), close };

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { sql } from "drizzle-orm";
 import { ok, refused } from "./support/api";
 import { search, stock } from "./support/market";
 import { addPlan, openPaidStore, openUnpaidStore } from "./support/stores";
@@ -51,20 +52,48 @@ test("exact names come first, then other names, then descriptions and store name
   assert.deepEqual(await names("mishri rabdi"), ["Rabdi"]);
 });
 
+async function allPages(query) {
+  const ids = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await search(buyer, { ...query, cursor });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  }
+  return ids;
+}
+
 test("pages hold every match once", async () => {
   const kinds = ["Papad", "Pappad", "Papad Papadi", "मूंग पापड़", "Udad Paapad", { name: "Tin", description: "papad" }];
   const { city, rows } = await shop(Array.from({ length: 4 }, () => kinds).flat());
   for (const q of ["", "papad", "pappadd", "papadz"]) {
     const whole = (await search(buyer, { q, city, limit: 100 })).items.map(({ id }) => id);
-    const paged = [];
-    for (let cursor = ""; cursor !== null;) {
-      const page = await search(buyer, { q, city, limit: 3, cursor });
-      paged.push(...page.items.map(({ id }) => id));
-      cursor = page.nextCursor;
-    }
+    const paged = await allPages({ q, city, limit: 3 });
     assert.deepEqual(paged, whole, q);
     assert.deepEqual([paged.length, new Set(paged).size], [rows.length, rows.length], q);
   }
+});
+
+test("hundreds of matches in names, old descriptions and new descriptions are paged in order", async () => {
+  const many = (count, item) => Array.from({ length: count }, () => item);
+  const described = { name: "Tin", description: "Roasted masala" };
+  const { store, city, rows: oldest } = await shop(many(150, described));
+  const named = await stock(hub, store, many(30, "Masala Dal Roasted"));
+  await hub.ctx.db.execute(sql`select setval('products_seq_seq', nextval('products_seq_seq') + 5000)`);
+  const newest = await stock(hub, store, many(120, described));
+  const expected = [named, newest, oldest].flatMap((rows) => rows.map(({ id }) => id).reverse());
+  for (const limit of [17, 100]) assert.deepEqual(await allPages({ q: "roasted masala", city, limit }), expected);
+});
+
+test("an owner finds their own products across scripts, hidden ones too", async () => {
+  const { owner, store } = await shop([
+    { name: "खाखरा", hidden: true },
+    { name: "Tin", description: "khakhra" },
+  ]);
+  const { items } = await ok(owner.get(`/stores/${store.id}/products?q=khakra`));
+  assert.deepEqual(
+    items.map(({ name }) => name),
+    ["खाखरा"],
+  );
 });
 
 test("a renaming, a suspension and an expiry show in the very next search", async () => {

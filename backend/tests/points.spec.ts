@@ -173,6 +173,10 @@ test("an admin finds members, must give a note, and is audited", async () => {
       (await ok(admin.get(`/admin/members?q=${q}`))).items.map(({ id }) => id),
       [member.id],
     );
+  const found = async (q) => (await ok(admin.get(`/admin/members?${new URLSearchParams({ q })}`))).items.length;
+  await memberWith(50, { name: "K.L. D'Souza-श्रीमाल" });
+  const typed = ["श्रीम", "d'sou k.l.", "\\", "'", "-", "a:* | !b"];
+  assert.deepEqual(await Promise.all(typed.map(found)), [1, 1, 0, 0, 0, 0]);
   const adjust = (body) => admin.post(`/admin/members/${member.id}/points`, body);
   await refused(adjust({ delta: 5, note: " " }), 400, "VALIDATION_FAILED");
   await refused(adjust({ delta: -71, note: "Mistake" }), 409, "INSUFFICIENT_POINTS");
@@ -234,6 +238,12 @@ test("the report counts by the community's months, and the CSV hides live codes 
   await ok(redeem(member, benefit));
   const { months } = await ok(admin.get("/admin/points/months"));
   assert.deepEqual(months.at(-1), { month: "2030-06-01", issued: 50, redeemed: 40, refunded: 20, removed: 0 });
+  for (const issued of [100, 150]) {
+    hub.advance({ minutes: 90 });
+    await hub.join();
+    const later = await ok(admin.get("/admin/points/months"));
+    assert.deepEqual(later.months, months.with(-1, { ...months.at(-1), issued }), "Kept totals count once");
+  }
   const lastRow = String(await ok(admin.get("/admin/redemptions/export")))
     .trim()
     .split("\n")

@@ -19,7 +19,7 @@ export const seqBefore = (cursor: string | undefined) => readCursor(cursor, z.in
 /** For lists ordered by `seq` ascending. */
 export const seqAfter = (cursor: string | undefined) => readCursor(cursor, z.int()) ?? 0;
 
-/** Takes `limit + 1` rows; the extra one only tells that there is a next page. */
+/** Rows past `limit` only tell that there is a next page. */
 export function toPage<Row, Item>(
   rows: Row[],
   limit: number,

@@ -29,7 +29,8 @@ function drizzleOnPool(pool: pg.Pool): Db {
 }
 
 export async function openPostgres(connectionString: string, log: Logger, poolSize: number): Promise<Database> {
-  const options = { connectionString, connectionTimeoutMillis: 5000, keepAlive: true };
+  // Compiling a plan takes longer than any of our statements runs.
+  const options = { connectionString, options: "-c jit=off", connectionTimeoutMillis: 5000, keepAlive: true };
   const onLost = (error: Error) => log.warn({ error }, "database connection lost");
   const pool = new pg.Pool({ ...options, max: poolSize });
   pool.on("error", onLost).on("connect", (client) => client.on("error", onLost));

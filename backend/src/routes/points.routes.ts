@@ -18,7 +18,8 @@ import {
 } from "../services/points/counter.service";
 import { checkLedgerNow, readLastCheck } from "../services/points/integrity.service";
 import { cancelCode, listCodes, readCode, redeem } from "../services/points/redemptions.service";
-import { exportRedemptions, readPointsByMonth } from "../services/points/reports.service";
+import { readPointsByMonth } from "../services/points/monthly-totals.service";
+import { exportRedemptions } from "../services/points/redemption-export.service";
 import { memberAdminRoutes } from "./member-admin.routes";
 import { route, type Route } from "./route";
 

@@ -68,6 +68,11 @@ function sendDownload(response: Response, type: string, { content, fileName, hea
     .send(content);
 }
 
+/** Express's `json` would parse and format its own content type each time. */
+function sendJson(response: Response, reply: unknown): void {
+  response.setHeader("Content-Type", "application/json; charset=utf-8").end(Buffer.from(JSON.stringify(reply)));
+}
+
 /** Joins a contract endpoint to its service: access, validation and idempotency happen here for every route. */
 export function route<E extends Endpoint>(
   endpoint: E,
@@ -112,7 +117,7 @@ export function route<E extends Endpoint>(
 
       response.setHeader("Cache-Control", "no-store");
       if (endpoint.download) sendDownload(response, endpoint.download, result as Download);
-      else if (endpoint.reply) response.json(result);
+      else if (endpoint.reply) sendJson(response, result);
       else response.status(204).end();
     };
   return { endpoint, handlerFor };

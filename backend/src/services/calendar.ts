@@ -1,4 +1,4 @@
-import { DateTime } from "luxon";
+import { DateTime, type DurationLike } from "luxon";
 import type { Context } from "../context";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -8,8 +8,28 @@ export const localTime = (ctx: Context, at = ctx.clock.now()) =>
   DateTime.fromJSDate(at, { zone: ctx.settings.COMMUNITY_TIME_ZONE });
 
 export const dateOf = (time: DateTime) => time.toFormat("yyyy-MM-dd");
-export const today = (ctx: Context) => dateOf(localTime(ctx));
-export const startOfToday = (ctx: Context) => localTime(ctx).startOf("day").toJSDate();
+
+let lastDay = { zone: "", date: "", start: 0, end: 0 };
+
+/** Asked for by most requests, and slow to work out, so it is kept until the clock leaves it. */
+function currentDay(ctx: Context) {
+  const [now, zone] = [ctx.clock.now(), ctx.settings.COMMUNITY_TIME_ZONE];
+  if (zone === lastDay.zone && lastDay.start <= now.getTime() && now.getTime() <= lastDay.end) return lastDay;
+  const time = localTime(ctx, now);
+  return (lastDay = {
+    zone,
+    date: dateOf(time),
+    start: time.startOf("day").toMillis(),
+    end: time.endOf("day").toMillis(),
+  });
+}
+
+export const today = (ctx: Context) => currentDay(ctx).date;
+export const startOfToday = (ctx: Context) => new Date(currentDay(ctx).start);
+
+/** A date counted from today. Days need no time zone. */
+export const dateIn = (ctx: Context, span: DurationLike) =>
+  dateOf(DateTime.fromISO(today(ctx), { zone: "utc" }).plus(span));
 export const daysAgo = (ctx: Context, days: number) => new Date(ctx.clock.now().getTime() - days * DAY_MS);
 
 /** Keeps the local time of day and stops at the month's end. */

@@ -1,6 +1,7 @@
 import type { LiveEvent } from "@hub/contract/notifications";
 import { sql } from "drizzle-orm";
 import type { Context } from "../context";
+import { preparedSql } from "../db/prepared";
 
 export const EVENT_CHANNEL = "hub_events";
 
@@ -12,9 +13,11 @@ export type Broadcast =
   | { kind: "everyone"; authorId: string; event: LiveEvent }
   | { kind: "sessionsEnded"; accountId: string; sessionId?: string };
 
+const publish = preparedSql(sql`select pg_notify(${EVENT_CHANNEL}, ${sql.placeholder("message")})`);
+
 /** Reaches the sockets of every instance, once the caller's transaction commits. */
 export async function broadcast(ctx: Context, message: Broadcast): Promise<void> {
-  await ctx.db.execute(sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(message)})`);
+  await publish(ctx.db).execute({ message: JSON.stringify(message) });
 }
 
 /** Keep `event.data` small: ids and short names. */

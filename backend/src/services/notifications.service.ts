@@ -1,9 +1,10 @@
 import type { EventData } from "@hub/contract/notifications";
 import type { PageQuery } from "@hub/contract/paging";
-import { and, desc, eq, lt, lte, not, sql } from "drizzle-orm";
+import { and, count, desc, eq, lt, lte, not, sql } from "drizzle-orm";
 import { found } from "../api-error";
 import type { Context } from "../context";
 import { seqBefore, toPage } from "../db/cursor";
+import { prepared, preparedPage } from "../db/prepared";
 import { members } from "../db/schema/members.schema";
 import { notifications } from "../db/schema/system.schema";
 import type { Actor } from "./actor";
@@ -42,16 +43,25 @@ export async function notifyAdmins(ctx: Context, notice: Notice): Promise<void> 
   );
 }
 
+const isOwn = eq(notifications.memberId, sql.placeholder("memberId"));
+const inboxPage = preparedPage((db) =>
+  db
+    .select()
+    .from(notifications)
+    .where(and(isOwn, lt(notifications.seq, sql.placeholder("before"))))
+    .orderBy(desc(notifications.seq)),
+);
+const unreadCount = prepared((db) =>
+  db
+    .select({ unread: count() })
+    .from(notifications)
+    .where(and(isOwn, not(notifications.read))),
+);
+
 export async function listNotifications(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
-  const mine = eq(notifications.memberId, actor.id);
-  const [rows, unread] = await Promise.all([
-    ctx.db
-      .select()
-      .from(notifications)
-      .where(and(mine, lt(notifications.seq, seqBefore(cursor))))
-      .orderBy(desc(notifications.seq))
-      .limit(limit + 1),
-    ctx.db.$count(notifications, and(mine, not(notifications.read))),
+  const [rows, counted] = await Promise.all([
+    inboxPage(ctx.db, limit).execute({ memberId: actor.id, before: seqBefore(cursor) }),
+    unreadCount(ctx.db).execute({ memberId: actor.id }),
   ]);
   const page = toPage(
     rows,
@@ -59,7 +69,7 @@ export async function listNotifications(ctx: Context, actor: Actor, { cursor, li
     (row) => row.seq,
     ({ id, type, data, read, createdAt }) => ({ id, type, data, read, createdAt: createdAt.toISOString() }),
   );
-  return { ...page, unread };
+  return { ...page, ...found(counted) };
 }
 
 export async function markNotificationsRead(ctx: Context, actor: Actor, upToId: string): Promise<void> {

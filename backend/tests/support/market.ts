@@ -11,7 +11,7 @@ export async function stock(hub, store, items) {
     ...(typeof item === "string" ? { name: item } : item),
   }));
   const rows = await hub.ctx.db.insert(products).values(values).returning();
-  await indexProducts(hub.ctx, rows);
+  await indexProducts(hub.ctx, store.id, rows);
   return rows;
 }
 

@@ -7,7 +7,6 @@ import type { Context } from "../../context";
 import type { Database } from "../../db/database";
 import { mayReachServer } from "../../middleware/loopback.middleware";
 import type { Session } from "../../services/actor";
-import { authenticate } from "../../services/auth/sessions.service";
 import { blockedEitherWay } from "../../services/blocks.service";
 import { EVENT_CHANNEL, type Broadcast } from "../../services/events.service";
 
@@ -27,7 +26,7 @@ export async function openSocketHub(ctx: Context, database: Database, server: Se
 
   async function admit(socket: WebSocket, message: string): Promise<void> {
     const { token } = authMessage.parse(JSON.parse(message));
-    const session = await authenticate(ctx, token);
+    const session = await ctx.authenticate(token);
     if (!session.member) throw new ApiError("PROFILE_REQUIRED");
     if (socket.readyState !== socket.OPEN) return;
 

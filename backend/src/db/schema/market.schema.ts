@@ -18,12 +18,16 @@ const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 /** Sorted by code point whatever the database's locale, so that a prefix is a range. */
 const term = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
 
-export const searchStores = pgTable("search_stores", {
-  storeId: uuid()
-    .primaryKey()
-    .references(() => stores.id, { onDelete: "cascade" }),
-  keys: tsvector().notNull(),
-});
+export const searchStores = pgTable(
+  "search_stores",
+  {
+    storeId: uuid()
+      .primaryKey()
+      .references(() => stores.id, { onDelete: "cascade" }),
+    keys: tsvector().notNull(),
+  },
+  (table) => [index().using("gin", table.keys).with({ fastupdate: "off" })],
+);
 
 export const searchProducts = pgTable(
   "search_products",

@@ -1,8 +1,12 @@
 import { ROLES } from "@hub/contract/members";
-import { sql } from "drizzle-orm";
+import { sql, type SQLWrapper } from "drizzle-orm";
 import { check, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId, sequence } from "../columns";
 import { accounts } from "./auth.schema";
+
+/** Split by hand, as PostgreSQL's parser breaks Indic words apart under some locales. */
+export const nameWords = (name: SQLWrapper) =>
+  sql`array_to_tsvector(array_remove(regexp_split_to_array(lower(${name}), '[ .-]'), ''))`;
 
 export const members = pgTable(
   "members",
@@ -27,6 +31,10 @@ export const members = pgTable(
   },
   (table) => [
     check("members_points_not_negative", sql`${table.points} >= 0 and ${table.pointsOwed} >= 0`),
+    index("members_by_name").using("gin", nameWords(table.name)).with({ fastupdate: "off" }),
+    index("members_absent")
+      .on(table.id)
+      .where(sql`${table.suspendedAt} is not null or ${table.deletedAt} is not null`),
     index("members_admins")
       .on(table.id)
       .where(sql`${table.role} = 'admin'`),

@@ -55,6 +55,7 @@ export const payments = pgTable(
       .on(table.reference)
       .where(sql`${table.status} in ('in_review', 'succeeded')`),
     index().on(table.reference),
+    index().on(table.paidOn),
     index().on(table.storeId, table.seq),
     index().on(table.status, table.seq),
   ],

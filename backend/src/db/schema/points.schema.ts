@@ -1,6 +1,7 @@
 import { POINT_REASONS } from "@hub/contract/points";
+import type { PointsMonth } from "@hub/contract/points-reports";
 import { sql } from "drizzle-orm";
-import { check, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bigint, check, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId, sequence } from "../columns";
 import { members } from "./members.schema";
 
@@ -9,7 +10,7 @@ export const pointEntries = pgTable(
   "point_entries",
   {
     id: primaryId(),
-    seq: sequence(),
+    seq: sequence().unique(),
     memberId: uuid()
       .notNull()
       .references(() => members.id),
@@ -28,6 +29,14 @@ export const pointEntries = pgTable(
     index().on(table.memberId, table.createdAt),
   ],
 );
+
+/** The ledger's totals by month as far as one entry, which spare the report from reading it all. */
+export const pointTotals = pgTable("point_totals", {
+  /** The time zone whose months these are. */
+  zone: text().primaryKey(),
+  throughSeq: bigint({ mode: "number" }).notNull(),
+  months: jsonb().$type<PointsMonth[]>().notNull(),
+});
 
 /** One run of the proof that every balance equals its ledger. */
 export const ledgerChecks = pgTable("ledger_checks", {

@@ -50,5 +50,10 @@ export const stores = pgTable(
     suspendedAt: moment(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.nextTermAt), index().on(table.expiresAt)],
+  (table) => [
+    index().on(table.nextTermAt),
+    index().on(table.expiresAt),
+    index("stores_by_city").on(sql`lower(${table.city})`, table.seq),
+    index("stores_by_category").on(sql`lower(${table.category})`, table.seq),
+  ],
 );

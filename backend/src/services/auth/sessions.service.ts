@@ -3,25 +3,21 @@ import type { Tokens } from "@hub/contract/auth";
 import { and, eq, gt, inArray, ne, sql } from "drizzle-orm";
 import jwt from "jsonwebtoken";
 import { ApiError } from "../../api-error";
-import { inTransaction, type Context } from "../../context";
-import { prepared } from "../../db/prepared";
+import { inTransaction, type Clock, type Context } from "../../context";
 import { refreshTokens, sessions } from "../../db/schema/auth.schema";
-import { members } from "../../db/schema/members.schema";
-import type { Session } from "../actor";
 import { daysAgo } from "../calendar";
 import { broadcast } from "../events.service";
-import { memberIsPresent } from "../members/member-visibility";
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 export const IDLE_SESSION_DAYS = 400;
 
 const hashOf = (token: string) => createHash("sha256").update(token).digest("base64url");
-const secondsNow = (ctx: Context) => Math.floor(ctx.clock.now().getTime() / 1000);
+export const secondsNow = (clock: Clock) => Math.floor(clock.now().getTime() / 1000);
 
 async function issueTokens(ctx: Context, sessionId: string, parentHash?: string): Promise<Tokens> {
   const refreshToken = randomBytes(32).toString("base64url");
   await ctx.db.insert(refreshTokens).values({ hash: hashOf(refreshToken), sessionId, parentHash });
-  const accessToken = jwt.sign({ iat: secondsNow(ctx) }, ctx.keys.tokens, {
+  const accessToken = jwt.sign({ iat: secondsNow(ctx.clock) }, ctx.keys.tokens, {
     subject: sessionId,
     expiresIn: ACCESS_TOKEN_SECONDS,
   });
@@ -70,33 +66,4 @@ export function endSessions(ctx: Context, accountId: string, sessionId?: string)
       .where(and(eq(sessions.accountId, accountId), sessionId ? eq(sessions.id, sessionId) : undefined));
     await broadcast(ctx, { kind: "sessionsEnded", accountId, sessionId });
   });
-}
-
-const sessionById = prepared((db) =>
-  db
-    .select({
-      id: sessions.id,
-      accountId: sessions.accountId,
-      member: { id: members.id, role: members.role, dob: members.dob },
-    })
-    .from(sessions)
-    .leftJoin(members, eq(members.authSubject, sessions.accountId))
-    .where(and(eq(sessions.id, sql.placeholder("id")), memberIsPresent)),
-);
-
-function sessionIdOf(ctx: Context, accessToken: string): string | undefined {
-  try {
-    const claims = jwt.verify(accessToken, ctx.keys.tokens, { algorithms: ["HS256"], clockTimestamp: secondsNow(ctx) });
-    return typeof claims === "string" ? undefined : claims.sub;
-  } catch {
-    return undefined;
-  }
-}
-
-/** Reads the database each time, so a sign-out, a suspension or a changed role holds at the next request. */
-export async function authenticate(ctx: Context, accessToken: string): Promise<Session> {
-  const id = sessionIdOf(ctx, accessToken);
-  const [session] = id ? await sessionById(ctx.db).execute({ id }) : [];
-  if (!session) throw new ApiError("UNAUTHORIZED");
-  return { ...session, member: session.member && { ...session.member, accountId: session.accountId } };
 }

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { readCursor, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { contentItems } from "../../db/schema/dharma.schema";
 import type { Actor } from "../actor";
 import { asEditor, recordRemover } from "../edited-records";
@@ -16,7 +16,7 @@ const { body, source, ...briefColumns } = columns;
 const position = z.tuple([sortOrder, z.int()]);
 
 const pageWith = (item: typeof briefColumns) =>
-  prepared((db) =>
+  preparedPage((db) =>
     db
       .select({ seq, item })
       .from(contentItems)
@@ -27,8 +27,7 @@ const pageWith = (item: typeof briefColumns) =>
           matchesIfGiven(contentItems.language, "language"),
         ),
       )
-      .orderBy(contentItems.sort, seq)
-      .limit(sql.placeholder("rows")),
+      .orderBy(contentItems.sort, seq),
   );
 
 const fullPage = pageWith(columns);
@@ -37,7 +36,7 @@ const briefPage = pageWith(briefColumns);
 export async function listContent(ctx: Context, { kind, language, brief, cursor, limit }: ContentQuery) {
   const [sort, after] = readCursor(cursor, position) ?? [0, 0];
   const page = brief ? briefPage : fullPage;
-  const rows = await page(ctx.db).execute({ kind: kind ?? "", language: language ?? "", sort, after, rows: limit + 1 });
+  const rows = await page(ctx.db, limit).execute({ kind: kind ?? "", language: language ?? "", sort, after });
   return toPage(
     rows,
     limit,

@@ -5,7 +5,7 @@ import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
 import { whenViolates } from "../../db/errors";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { favouriteQuotes, quotes } from "../../db/schema/dharma.schema";
 import type { Actor } from "../actor";
 import { asEditor, recordRemover } from "../edited-records";
@@ -25,7 +25,7 @@ type Row = Awaited<ReturnType<typeof selectQuotes>>[number];
 
 const present = ({ seq, imageId, ...quote }: Row): Quote => ({ ...quote, imageUrl: imageUrl(imageId) });
 
-const page = prepared((db) =>
+const page = preparedPage((db) =>
   selectQuotes(db, sql.placeholder("memberId"))
     .where(
       and(
@@ -34,8 +34,7 @@ const page = prepared((db) =>
         sql`(${favourite} or not ${sql.placeholder("favourites")})`,
       ),
     )
-    .orderBy(desc(quotes.seq))
-    .limit(sql.placeholder("rows")),
+    .orderBy(desc(quotes.seq)),
 );
 
 export async function listQuotes(
@@ -44,7 +43,7 @@ export async function listQuotes(
   { language = "", favourites, cursor, limit }: QuotesQuery,
 ) {
   const before = seqBefore(cursor);
-  const rows = await page(ctx.db).execute({ memberId: actor.id, language, favourites, before, rows: limit + 1 });
+  const rows = await page(ctx.db, limit).execute({ memberId: actor.id, language, favourites, before });
   return toPage(rows, limit, (row) => row.seq, present);
 }
 

@@ -4,13 +4,14 @@ import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
-import { prepared } from "../../db/prepared";
+import { filteredPages, prepared } from "../../db/prepared";
 import { professionals } from "../../db/schema/directory.schema";
 import { members } from "../../db/schema/members.schema";
 import { imageUrl } from "../media/media-urls";
-import { memberIsPresent } from "../members/member-visibility";
+import { isPresent, memberIsPresent } from "../members/member-visibility";
 
 const PROFESSIONS_OFFERED = 30;
+const LISTINGS_COUNTED = 20;
 
 export const publicColumns = {
   id: professionals.id,
@@ -43,40 +44,47 @@ export const presentProfessional = ({ seq, photoId, ...details }: PublicRow): Pr
   photoUrl: imageUrl(photoId),
 });
 
-const pageWhere = (...filters: SQL[]) =>
-  prepared((db) =>
-    selectVerified(db, lt(professionals.seq, sql.placeholder("before")), ...filters)
-      .orderBy(desc(professionals.seq))
-      .limit(sql.placeholder("rows")),
-  );
-
-const ofProfession = sql`lower(${professionals.profession}) = lower(${sql.placeholder("profession")})`;
-const inCity = sql`lower(${professionals.city}) = lower(${sql.placeholder("city")})`;
-
-// A statement for each set of filters, so that each keeps the plan for its own index.
-const PAGES = {
-  anyProfession: { anyCity: pageWhere(), oneCity: pageWhere(inCity) },
-  oneProfession: { anyCity: pageWhere(ofProfession), oneCity: pageWhere(ofProfession, inCity) },
+const FILTERS = {
+  profession: sql`lower(${professionals.profession}) = lower(${sql.placeholder("profession")})`,
+  city: sql`lower(${professionals.city}) = lower(${sql.placeholder("city")})`,
 };
 
-export async function listProfessionals(ctx: Context, { profession, city, cursor, limit }: ProfessionalsQuery) {
-  const page = PAGES[profession ? "oneProfession" : "anyProfession"][city ? "oneCity" : "anyCity"];
-  const rows = await page(ctx.db).execute({ profession, city, before: seqBefore(cursor), rows: limit + 1 });
-  return toPage(rows, limit, (row) => row.seq, presentProfessional);
+const pageWhere = filteredPages(FILTERS, (db, filters) =>
+  selectVerified(db, lt(professionals.seq, sql.placeholder("before")), ...filters).orderBy(desc(professionals.seq)),
+);
+
+export async function listProfessionals(ctx: Context, query: ProfessionalsQuery) {
+  const rows = await pageWhere(ctx.db, query).execute({
+    profession: query.profession,
+    city: query.city,
+    before: seqBefore(query.cursor),
+  });
+  return toPage(rows, query.limit, (row) => row.seq, presentProfessional);
 }
 
 export const readProfessional = async (ctx: Context, id: string) =>
   presentProfessional(found(await selectVerified(ctx.db, eq(professionals.id, id))));
 
+const folded = sql`lower(${professionals.profession})`;
+
+/** Steps through the index from one profession to the next, and reads only a few listings of each. */
+const commonProfessions = prepared((db) =>
+  db.select({ profession: sql<string>`spelling` }).from(sql`(
+    with recursive kinds (kind) as (
+      select ''
+      union all
+      select (select ${folded} from ${professionals} where ${isVerified} and ${folded} > kind order by 1 limit 1)
+      from kinds where kind is not null
+    )
+    select min(profession collate "C") as spelling from kinds, lateral (
+      select profession from ${professionals}
+      where ${isVerified} and ${folded} = kind and ${isPresent(professionals.memberId)}
+      order by seq limit ${sql.raw(String(LISTINGS_COUNTED))}
+    ) as listing
+    group by kind order by count(*) desc, kind limit ${sql.raw(String(PROFESSIONS_OFFERED))}
+  ) as common`),
+);
+
 export async function listProfessions(ctx: Context) {
-  const folded = sql`lower(${professionals.profession})`;
-  const rows = await ctx.db
-    .select({ profession: sql<string>`min(${professionals.profession} collate "C")` })
-    .from(professionals)
-    .innerJoin(members, withPresentOwner)
-    .where(isVerified)
-    .groupBy(folded)
-    .orderBy(desc(count()), folded)
-    .limit(PROFESSIONS_OFFERED);
-  return { professions: rows.map(({ profession }) => profession) };
+  return { professions: (await commonProfessions(ctx.db).execute()).map(({ profession }) => profession) };
 }

@@ -6,24 +6,23 @@ import { found, invalidFields } from "../../api-error";
 import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
 import { whenViolates } from "../../db/errors";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { sthanaks } from "../../db/schema/directory.schema";
 import type { Actor } from "../actor";
 import { asEditor, recordRemover } from "../edited-records";
 
 const { seq, ...columns } = getTableColumns(sthanaks);
 
-const page = prepared((db) =>
+const page = preparedPage((db) =>
   db
     .select({ seq, sthanak: columns })
     .from(sthanaks)
     .where(lt(seq, sql.placeholder("before")))
-    .orderBy(desc(seq))
-    .limit(sql.placeholder("rows")),
+    .orderBy(desc(seq)),
 );
 
 export async function listSthanaks(ctx: Context, { cursor, limit }: PageQuery) {
-  const rows = await page(ctx.db).execute({ before: seqBefore(cursor), rows: limit + 1 });
+  const rows = await page(ctx.db, limit).execute({ before: seqBefore(cursor) });
   return toPage(
     rows,
     limit,

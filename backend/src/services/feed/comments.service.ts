@@ -5,7 +5,7 @@ import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { seqAfter, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
-import { prepared } from "../../db/prepared";
+import { placeholders, prepared, preparedPage } from "../../db/prepared";
 import { comments, posts } from "../../db/schema/feed.schema";
 import { members } from "../../db/schema/members.schema";
 import type { Actor } from "../actor";
@@ -35,10 +35,10 @@ function shownComments(db: Db, ...conditions: SQL[]) {
     .where(and(...conditions, not(comments.deleted), authorIsShownTo(viewer), exists(shownPost)));
 }
 
-const commentsPage = prepared((db) =>
-  shownComments(db, eq(comments.postId, sql.placeholder("postId")), gt(comments.seq, sql.placeholder("after")))
-    .orderBy(comments.seq)
-    .limit(sql.placeholder("limit")),
+const commentsPage = preparedPage((db) =>
+  shownComments(db, eq(comments.postId, sql.placeholder("postId")), gt(comments.seq, sql.placeholder("after"))).orderBy(
+    comments.seq,
+  ),
 );
 
 const commentById = prepared((db) => shownComments(db, eq(comments.id, sql.placeholder("commentId"))));
@@ -52,8 +52,8 @@ const presentComment = (row: Awaited<ReturnType<typeof shownComments>>[number]):
 });
 
 export async function listComments(ctx: Context, actor: Actor, postId: string, { cursor, limit }: PageQuery) {
-  const position = { postId, after: seqAfter(cursor), limit: limit + 1 };
-  const rows = await commentsPage(ctx.db).execute({ viewerId: actor.id, ...position });
+  const position = { postId, after: seqAfter(cursor) };
+  const rows = await commentsPage(ctx.db, limit).execute({ viewerId: actor.id, ...position });
   // An empty page may mean a post that the caller cannot see.
   if (rows.length === 0) await readPost(ctx, actor, postId);
   return toPage(rows, limit, (row) => row.seq, presentComment);
@@ -63,22 +63,28 @@ export async function readComment(ctx: Context, actor: Actor, commentId: string)
   return presentComment(found(await commentById(ctx.db).execute({ viewerId: actor.id, commentId })));
 }
 
-const countComments = (ctx: Context, postId: string, change: number) =>
-  ctx.db
+const changeCount = prepared((db) =>
+  db
     .update(posts)
-    .set({ commentCount: sql`${posts.commentCount} + ${change}` })
-    .where(eq(posts.id, postId))
-    .returning({ id: posts.id });
+    .set({ commentCount: sql`${posts.commentCount} + ${sql.placeholder("change")}` })
+    .where(eq(posts.id, sql.placeholder("postId")))
+    .returning({ id: posts.id }),
+);
+const countComments = (ctx: Context, postId: string, change: number) => changeCount(ctx.db).execute({ postId, change });
+
+const insertComment = prepared((db) =>
+  db
+    .insert(comments)
+    .values(placeholders("postId", "authorId", "body", "createdAt"))
+    .returning({ id: comments.id }),
+);
 
 export function createComment(ctx: Context, actor: Actor, postId: string, body: string): Promise<Comment> {
   return inTransaction(ctx, async (ctx) => {
     // Counting first locks the post, so its comments commit in the order that they are paged by.
     found(await countComments(ctx, postId, 1));
     const { id } = found(
-      await ctx.db
-        .insert(comments)
-        .values({ postId, authorId: actor.id, body, createdAt: ctx.clock.now() })
-        .returning({ id: comments.id }),
+      await insertComment(ctx.db).execute({ postId, authorId: actor.id, body, createdAt: ctx.clock.now() }),
     );
     // On a post that the caller cannot see, this refuses and all is rolled back.
     const comment = await readComment(ctx, actor, id);

@@ -5,7 +5,7 @@ import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
-import { prepared } from "../../db/prepared";
+import { placeholders, prepared, preparedPage } from "../../db/prepared";
 import { likes, posts } from "../../db/schema/feed.schema";
 import { members } from "../../db/schema/members.schema";
 import type { Actor } from "../actor";
@@ -39,10 +39,8 @@ const shownPosts = (db: Db, condition: SQL) =>
     .leftJoin(likes, and(eq(likes.postId, posts.id), eq(likes.memberId, viewer)))
     .where(and(condition, postIsShownTo(viewer)));
 
-const feedPage = prepared((db) =>
-  shownPosts(db, lt(posts.seq, sql.placeholder("before")))
-    .orderBy(desc(posts.seq))
-    .limit(sql.placeholder("limit")),
+const feedPage = preparedPage((db) =>
+  shownPosts(db, lt(posts.seq, sql.placeholder("before"))).orderBy(desc(posts.seq)),
 );
 
 const postById = prepared((db) => shownPosts(db, eq(posts.id, sql.placeholder("postId"))));
@@ -59,7 +57,7 @@ const presentPost = (row: Awaited<ReturnType<typeof shownPosts>>[number]): Post 
 });
 
 export async function listPosts(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
-  const rows = await feedPage(ctx.db).execute({ viewerId: actor.id, before: seqBefore(cursor), limit: limit + 1 });
+  const rows = await feedPage(ctx.db, limit).execute({ viewerId: actor.id, before: seqBefore(cursor) });
   return toPage(rows, limit, (row) => row.seq, presentPost);
 }
 
@@ -67,14 +65,18 @@ export async function readPost(ctx: Context, actor: Actor, postId: string): Prom
   return presentPost(found(await postById(ctx.db).execute({ viewerId: actor.id, postId })));
 }
 
+const insertPost = prepared((db) =>
+  db
+    .insert(posts)
+    .values(placeholders("authorId", "body", "imageIds", "createdAt"))
+    .returning({ id: posts.id }),
+);
+
 export function createPost(ctx: Context, actor: Actor, { body, imageUrls }: PostInput): Promise<Post> {
   return inTransaction(ctx, async (ctx) => {
     const imageIds = await attachUploads(ctx, actor, { purpose: "post", field: "imageUrls", urls: imageUrls });
     const { id } = found(
-      await ctx.db
-        .insert(posts)
-        .values({ authorId: actor.id, body, imageIds, createdAt: ctx.clock.now() })
-        .returning({ id: posts.id }),
+      await insertPost(ctx.db).execute({ authorId: actor.id, body, imageIds, createdAt: ctx.clock.now() }),
     );
     const event = { type: "post.created", data: { id, authorId: actor.id } };
     await broadcast(ctx, { kind: "everyone", authorId: actor.id, event });
@@ -101,21 +103,27 @@ export async function deletePost(ctx: Context, actor: Actor, postId: string): Pr
   throw new ApiError("FORBIDDEN");
 }
 
+const like = placeholders("postId", "memberId");
+const addLike = prepared((db) => db.insert(likes).values(like).onConflictDoNothing().returning());
+const dropLike = prepared((db) =>
+  db
+    .delete(likes)
+    .where(and(eq(likes.postId, like.postId), eq(likes.memberId, like.memberId)))
+    .returning(),
+);
+const countLikes = prepared((db) =>
+  db
+    .update(posts)
+    .set({ likeCount: sql`${posts.likeCount} + ${sql.placeholder("change")}` })
+    .where(eq(posts.id, like.postId))
+    .returning({ id: posts.id, likeCount: posts.likeCount }),
+);
+
 export function setLiked(ctx: Context, actor: Actor, postId: string, liked: boolean): Promise<PostLikes> {
   return inTransaction(ctx, async (ctx) => {
     const { id, likeCount } = await readPost(ctx, actor, postId);
-    const changed = await (liked
-      ? ctx.db.insert(likes).values({ postId, memberId: actor.id }).onConflictDoNothing().returning()
-      : ctx.db
-          .delete(likes)
-          .where(and(eq(likes.postId, postId), eq(likes.memberId, actor.id)))
-          .returning());
+    const changed = await (liked ? addLike : dropLike)(ctx.db).execute({ postId, memberId: actor.id });
     if (changed.length === 0) return { id, likeCount, liked };
-    const counted = await ctx.db
-      .update(posts)
-      .set({ likeCount: sql`${posts.likeCount} + ${liked ? 1 : -1}` })
-      .where(eq(posts.id, postId))
-      .returning({ id: posts.id, likeCount: posts.likeCount });
-    return { ...found(counted), liked };
+    return { ...found(await countLikes(ctx.db).execute({ postId, change: liked ? 1 : -1 })), liked };
   });
 }

@@ -1,16 +1,29 @@
 import type { Insights, Visit } from "@hub/contract/market";
 import { and, desc, eq, gte, sql } from "drizzle-orm";
 import type { Context } from "../../context";
+import { placeholders, preparedSql } from "../../db/prepared";
 import { storeVisits } from "../../db/schema/market.schema";
 import { products } from "../../db/schema/products.schema";
 import { stores } from "../../db/schema/stores.schema";
 import type { Actor } from "../actor";
-import { dateOf, localTime, today } from "../calendar";
+import { dateIn, today } from "../calendar";
 import { thumbUrl } from "../media/media-urls";
 import { ownedStore } from "../stores/store-access";
 import { storeIsPublic } from "../stores/store-visibility";
 
 const TOP_PRODUCTS = 5;
+
+const visit = placeholders("storeId", "productId", "visitorId", "day", "views", "contacts", "now");
+
+const addVisit = preparedSql(sql`
+  insert into ${storeVisits} (store_id, day, subject_id, views, contacts)
+  select id, ${visit.day}, coalesce(${visit.productId}, id), ${visit.views}, ${visit.contacts}
+  from ${stores}
+  where id = ${visit.storeId} and owner_id <> ${visit.visitorId} and ${storeIsPublic(visit.now)}
+    and (${visit.productId}::uuid is null or exists (select from ${products}
+      where ${products.id} = ${visit.productId} and ${products.storeId} = ${stores.id} and not ${products.hidden} offset 0))
+  on conflict (store_id, day, subject_id) do update
+    set views = ${storeVisits.views} + excluded.views, contacts = ${storeVisits.contacts} + excluded.contacts`);
 
 /** Counts nothing for the owner, or for what the member could not have seen. */
 export async function countVisit(
@@ -19,22 +32,21 @@ export async function countVisit(
   storeId: string,
   { kind, productId }: Visit,
 ): Promise<void> {
-  const productIsShown = sql`exists (select from ${products}
-    where ${products.id} = ${productId} and ${products.storeId} = ${stores.id} and not ${products.hidden})`;
-  await ctx.db.execute(sql`
-    insert into ${storeVisits} (store_id, day, subject_id, views, contacts)
-    select id, ${today(ctx)}, ${productId ?? storeId}, ${Number(kind === "view")}, ${Number(kind === "contact")}
-    from ${stores}
-    where id = ${storeId} and owner_id <> ${actor.id} and ${storeIsPublic(ctx.clock.now())}
-      and ${productId ? productIsShown : sql`true`}
-    on conflict (store_id, day, subject_id) do update
-      set views = ${storeVisits.views} + excluded.views, contacts = ${storeVisits.contacts} + excluded.contacts`);
+  const tally = { views: Number(kind === "view"), contacts: Number(kind === "contact") };
+  await addVisit(ctx.db).execute({
+    ...tally,
+    storeId,
+    productId,
+    visitorId: actor.id,
+    day: today(ctx),
+    now: ctx.clock.now(),
+  });
 }
 
 export async function readInsights(ctx: Context, actor: Actor, storeId: string, dayCount: number): Promise<Insights> {
   await ownedStore(ctx, actor, storeId);
-  const firstDay = localTime(ctx).minus({ days: dayCount - 1 });
-  const inPeriod = and(eq(storeVisits.storeId, storeId), gte(storeVisits.day, dateOf(firstDay)));
+  const dayAt = (place: number) => dateIn(ctx, { days: place + 1 - dayCount });
+  const inPeriod = and(eq(storeVisits.storeId, storeId), gte(storeVisits.day, dayAt(0)));
   const sums = { views: sql<number>`sum(${storeVisits.views})`, contacts: sql<number>`sum(${storeVisits.contacts})` };
 
   const [visitedDays, topProducts] = await Promise.all([
@@ -54,7 +66,7 @@ export async function readInsights(ctx: Context, actor: Actor, storeId: string, 
   ]);
 
   const days = Array.from({ length: dayCount }, (_, offset) => {
-    const date = dateOf(firstDay.plus({ days: offset }));
+    const date = dayAt(offset);
     return visitedDays.find((day) => day.date === date) ?? { date, views: 0, contacts: 0 };
   });
   return {

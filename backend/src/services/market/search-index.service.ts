@@ -1,39 +1,39 @@
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
+import { given, preparedSql } from "../../db/prepared";
 import { searchProducts, searchStores } from "../../db/schema/market.schema";
 import { keyVector, phraseVector } from "./search-terms";
-import { learnWords } from "./vocabulary.service";
+import { entriesOf, learnWords } from "./vocabulary.service";
 import { wordsOf } from "./word-keys";
 
-/** Call it in the transaction that creates products or changes their name or description. */
+// The lock makes a renaming of the store wait, so that it reaches these products too.
+const writeKeys = preparedSql(sql`
+  with learnt as (${learnWords}),
+  store as materialized (select keys from ${searchStores} where store_id = ${sql.placeholder("storeId")} for share)
+  insert into ${searchProducts} (product_seq, store_id, name_words, keys, phrases)
+  select seq, ${sql.placeholder("storeId")}, name_words, product.keys || coalesce((select keys from store), ''), phrases
+  from json_to_recordset(${given("rows", "text")}::json) as product (seq bigint, name_words smallint, keys tsvector, phrases tsvector)
+  on conflict (product_seq) do update
+    set name_words = excluded.name_words, keys = excluded.keys, phrases = excluded.phrases`);
+
+const writeWords = preparedSql(learnWords);
+
+/** Call it in the transaction that creates a store's products or changes their name or description. */
 export async function indexProducts(
   ctx: Context,
-  products: { id: string; seq: number; storeId: string; name: string; description: string }[],
+  storeId: string,
+  products: { seq: number; name: string; description: string }[],
 ): Promise<void> {
   if (products.length === 0) return;
   const named = products.map((product) => ({ ...product, words: wordsOf(product.name) }));
-  const rows = named.map(({ seq, storeId, words, description }) => ({
+  const rows = named.map(({ seq, words, description }) => ({
     seq,
-    store_id: storeId,
     name_words: words.length,
     keys: keyVector(words, "name") + keyVector(wordsOf(description), "description"),
     phrases: phraseVector(words),
   }));
-
-  // The lock makes a renaming of the store wait, so that it reaches these products too.
-  await ctx.db.execute(sql`
-    with learnt as (${learnWords(named.flatMap(({ words }) => words))}),
-    store as materialized (
-      select store_id, keys from ${searchStores}
-      where store_id in ${[...new Set(products.map(({ storeId }) => storeId))]} for share
-    )
-    insert into ${searchProducts} (product_seq, store_id, name_words, keys, phrases)
-    select seq, store_id, name_words, product.keys || coalesce(store.keys, ''), phrases
-    from json_to_recordset(${JSON.stringify(rows)}::text::json)
-      as product (seq bigint, store_id uuid, name_words smallint, keys tsvector, phrases tsvector)
-    left join store using (store_id)
-    on conflict (product_seq) do update
-      set name_words = excluded.name_words, keys = excluded.keys, phrases = excluded.phrases`);
+  const entries = entriesOf(named.flatMap(({ words }) => words));
+  await writeKeys(ctx.db).execute({ storeId, entries, rows: JSON.stringify(rows) });
 }
 
 /** Call it in the transaction that creates or renames a store. */
@@ -51,7 +51,7 @@ export async function indexStore(ctx: Context, store: { id: string; name: string
     .returning({ storeId: searchStores.storeId });
   if (changed.length === 0) return;
 
-  await ctx.db.execute(learnWords(words));
+  await writeWords(ctx.db).execute({ entries: entriesOf(words) });
   await ctx.db
     .update(searchProducts)
     .set({ keys: sql`ts_filter(${searchProducts.keys}, '{a,b}') || ${keys}::tsvector` })

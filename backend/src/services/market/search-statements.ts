@@ -1,5 +1,5 @@
-import { sql, type SQL } from "drizzle-orm";
-import { prepared } from "../../db/prepared";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { given, preparedPage } from "../../db/prepared";
 import { searchPhrases, searchProducts } from "../../db/schema/market.schema";
 import { products } from "../../db/schema/products.schema";
 import { stores } from "../../db/schema/stores.schema";
@@ -9,16 +9,19 @@ import { storeIsPublic } from "../stores/store-visibility";
 const LAST_RANGE_STEP = 1000;
 const OTHER_FIELDS_STEP = 2000;
 
-/** A subquery hides the value from the planner, which then keeps one plan instead of making one for each call. */
-export const given = (name: string, type: string) => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+/** With this many matches, a word is common enough to be met soon among the newest products. */
+const MANY_MATCHES = sql.raw("200");
+const NEWEST_PRODUCTS = sql.raw("4000");
 
-const [category, city, limit] = [given("category", "text"), given("city", "text"), given("limit", "int")];
 const [afterStep, afterAge] = [given("afterStep", "int"), given("afterAge", "bigint")];
 
-export const storeFitsFilters = sql`(${category} in ('', ${stores.category}) and lower(${city}) in ('', lower(${stores.city})))`;
+function inStoreOf(storeId: SQLWrapper, filter: "category" | "city") {
+  const wanted = sql`lower(${given(filter, "text")})`;
+  return sql`(${given(filter, "text")} = '' or ${storeId} in (select ${stores.id} from ${stores} where lower(${stores[filter]}) = ${wanted}))`;
+}
 
-const inFilteredStore = (storeId: SQL) =>
-  sql`(${category} || ${city} = '' or ${storeId} in (select ${stores.id} from ${stores} where ${storeFitsFilters}))`;
+const inFilteredStore = (storeId: SQLWrapper) =>
+  sql`${inStoreOf(storeId, "category")} and ${inStoreOf(storeId, "city")}`;
 
 /** Joins `hit` to its product, if that is on sale at this moment. `offset 0` keeps the hits in order, read one by one. */
 const card = sql`lateral (
@@ -61,31 +64,46 @@ const phraseHits = sql`
   ) as entry
   where not (select coalesce(phrases @@ range.earlier, false) from ${searchProducts} where product_seq = -entry.age)`;
 
-/** Runs only when the ranges leave the page short. */
-const keyHits = sql`
-  select step, '', age from (
-    select -product_seq as age, case when keys @@ ${given("inName", "tsquery")}
-      then ${sql.raw(String(LAST_RANGE_STEP))} + name_words else ${sql.raw(String(OTHER_FIELDS_STEP))} end as step
-    from ${searchProducts}
-    where keys @@ ${given("anywhere", "tsquery")} and not phrases @@ ${given("allRanges", "tsquery")}
-      and ${inFilteredStore(sql`store_id`)}
+const [anywhere, inName] = [given("anywhere", "tsquery"), given("inName", "tsquery")];
+const otherFieldsStep = sql.raw(String(OTHER_FIELDS_STEP));
+
+const keyMatches = (condition: SQL, source: SQLWrapper = searchProducts) => sql`
+  select * from (
+    select case when keys @@ ${inName} then ${sql.raw(String(LAST_RANGE_STEP))} + name_words else ${otherFieldsStep} end as step,
+      '' as phrase, -product_seq as age
+    from ${source}
+    where ${condition} and not phrases @@ ${given("allRanges", "tsquery")} and ${inFilteredStore(sql`store_id`)}
     offset 0
   ) as match
-  where (step, age) > (${afterStep}, ${afterAge})
-  order by step, age`;
+  where (step, age) > (${afterStep}, ${afterAge})`;
+
+const newestLeft = sql`(case when ${afterStep} = ${otherFieldsStep} then -${afterAge}
+  else (select max(product_seq) from ${searchProducts}) end)`;
+const oldestRecent = sql`(${newestLeft} - ${NEWEST_PRODUCTS})`;
+const recentProducts = sql`(
+  select * from ${searchProducts} where product_seq between ${oldestRecent} and ${newestLeft}
+  order by product_seq desc offset 0
+) as recent`;
+
+/** Runs only when the ranges leave the page short. A few matches are sorted; many are read part by part, in order. */
+const keyHits = sql`
+  with sample as materialized (${keyMatches(sql`keys @@ ${anywhere}`)} limit ${MANY_MATCHES})
+  (select * from sample where (select count(*) from sample) < ${MANY_MATCHES} order by step, age)
+  union all
+  select * from (
+    (${keyMatches(sql`keys @@ ${inName}`)} order by step, age)
+    union all (${keyMatches(sql`keys @@ ${anywhere}`, recentProducts)} and step = ${otherFieldsStep})
+    union all (${keyMatches(sql`keys @@ ${anywhere}`)} and step = ${otherFieldsStep} and -age < ${oldestRecent} order by age)
+    offset 0
+  ) as parts where (select count(*) from sample) = ${MANY_MATCHES}`;
 
 const newestHits = sql`
   select 0 as step, '' as phrase, -seq as age from ${products}
   where seq < -${afterAge} and ${inFilteredStore(sql`store_id`)}
   order by seq desc`;
 
-/** The fixed limit, the largest page and one more, keeps the plan's cost below where PostgreSQL spends 50 ms compiling it. */
 const pageOfHits = (hits: SQL) =>
-  prepared((db) =>
-    db
-      .select(hitColumns)
-      .from(sql`(select * from (${hits} offset 0) as hit, ${card} limit 101) as page limit ${limit}`),
-  );
+  preparedPage((db) => db.select(hitColumns).from(sql`(${hits} offset 0) as hit, ${card}`));
 
 export const readMatches = pageOfHits(sql`(${phraseHits}) union all (${keyHits})`);
 export const readNewest = pageOfHits(newestHits);

@@ -36,29 +36,38 @@ export function phraseVector(name: Word[]): string {
     .join(" ");
 }
 
+const nameKeys = (reading: Reading) => [soundKey(reading), ...reading.starts];
+
+/** A mark of its own lets a search of names pass over the many descriptions that hold a word. */
+const descriptionKey = ({ sound }: Reading) => `~${sound}`;
+
 const FIELDS = {
-  name: { position: "1A", byStart: true },
-  description: { position: "2B", byStart: false },
-  store: { position: "3C", byStart: true },
+  name: { position: "1A", keysOf: nameKeys },
+  description: { position: "2B", keysOf: descriptionKey },
+  store: { position: "3C", keysOf: nameKeys },
 };
 
 /** A tsvector of one field's words. */
 export function keyVector(words: Word[], field: keyof typeof FIELDS): string {
-  const { position, byStart } = FIELDS[field];
-  const keys = words.flatMap(({ readings }) => readings.flatMap((it) => [soundKey(it), ...(byStart ? it.starts : [])]));
-  return unique(keys)
+  const { position, keysOf } = FIELDS[field];
+  return unique(words.flatMap(({ readings }) => readings.flatMap<string>(keysOf)))
     .map((key) => `${lexeme(key)}:${position} `)
     .join("");
 }
 
 /** A tsquery for all the words, the last of which may be unfinished. When `loose`, any of them may be. */
-export function keyQuery(words: Word[], { loose = false, weight = "" } = {}): string {
+export function keyQuery(words: Word[], { loose = false, namesOnly = false } = {}): string {
+  const weight = namesOnly ? "A" : "";
   const wordQueries = words.map(({ readings }, place) => {
     const unfinished = loose || place === words.length - 1;
-    const keys = readings.flatMap((reading) => [
-      `${lexeme(soundKey(reading))}:${loose && reading.sound.length >= SHORTEST_SOUND_PREFIX ? "*" : ""}${weight}`,
-      ...(unfinished ? reading.starts.map((start) => `${lexeme(start)}:*${weight}`) : []),
-    ]);
+    const keys = readings.flatMap((reading) => {
+      const ending = loose && reading.sound.length >= SHORTEST_SOUND_PREFIX ? "*" : "";
+      return [
+        `${lexeme(soundKey(reading))}:${ending}${weight}`,
+        ...(namesOnly ? [] : [`${lexeme(descriptionKey(reading))}:${ending}`]),
+        ...(unfinished ? reading.starts.map((start) => `${lexeme(start)}:*${weight}`) : []),
+      ];
+    });
     return `(${unique(keys).join("|")})`;
   });
   return wordQueries.join("&");

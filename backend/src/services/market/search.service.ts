@@ -23,9 +23,9 @@ type Position = z.output<typeof position>;
 
 const startOf = (loose: boolean): Position => [loose, 0, "", Number.MIN_SAFE_INTEGER];
 
-const pagingValues = (ctx: Context, { category, city, limit }: MarketQuery, after: Position) => {
+const pagingValues = (ctx: Context, { category, city }: MarketQuery, after: Position) => {
   const [, afterStep, afterPhrase, afterAge] = after;
-  return { category, city, limit: limit + 1, now: ctx.clock.now(), afterStep, afterPhrase, afterAge };
+  return { category, city, now: ctx.clock.now(), afterStep, afterPhrase, afterAge };
 };
 
 const present = (hit: Hit): MarketProduct => ({
@@ -50,7 +50,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
       .join("|");
   const remaining = ranges.map((range, step) => ({ ...range, step })).filter(({ step }) => step >= afterStep);
 
-  const hits = await readMatches(ctx.db).execute({
+  const hits = await readMatches(ctx.db, query.limit).execute({
     ...pagingValues(ctx, query, after),
     steps: remaining.map(({ step }) => step),
     firsts: remaining.map(({ first }) => first),
@@ -58,7 +58,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
     earlierRanges: remaining.map(({ step }) => queryOfFirst(step) || null),
     allRanges: queryOfFirst(ranges.length),
     anywhere: keyQuery(words, { loose }),
-    inName: keyQuery(words, { loose, weight: "A" }),
+    inName: keyQuery(words, { loose, namesOnly: true }),
   });
   const positionOf = ({ step, phrase, age }: Hit) => [loose, step, phrase.slice(ranges[step]?.first.length), age];
   return toPage(hits, query.limit, positionOf, present);
@@ -67,7 +67,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
 export async function searchMarket(ctx: Context, query: MarketQuery): Promise<Page<MarketProduct>> {
   const after = readCursor(query.cursor, position);
   if (query.q === "") {
-    const hits = await readNewest(ctx.db).execute(pagingValues(ctx, query, after ?? startOf(false)));
+    const hits = await readNewest(ctx.db, query.limit).execute(pagingValues(ctx, query, after ?? startOf(false)));
     return toPage(hits, query.limit, ({ age }) => [false, 0, "", age], present);
   }
 

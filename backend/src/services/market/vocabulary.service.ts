@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { Context } from "../../context";
-import { prepared } from "../../db/prepared";
+import { given, prepared } from "../../db/prepared";
 import { searchWords } from "../../db/schema/market.schema";
 import { isIndic } from "./spellings";
 import { readingOf, skeletonOf, soundOf, type Reading, type Word } from "./word-keys";
@@ -15,25 +15,28 @@ const skeletonForm = (reading: Reading, indic: boolean) => `${indic ? "+" : "-"}
 /** Two words that are one typo apart share one of these. */
 const withOneLetterLess = (word: string) => Array.from(word, (_, at) => word.slice(0, at) + word.slice(at + 1));
 
-/** A statement that adds the words which are new. Two writers may add the same one: that harms nothing and locks nothing. */
-export function learnWords(words: Word[]) {
-  const entries = [...new Set(words)].flatMap(({ typed, readings }) =>
-    readings.filter(isCorrectable).map((it) => [it.spelling, it.sound, skeletonForm(it, isIndic(typed))]),
+/** The value of the placeholder in `learnWords`. */
+export const entriesOf = (words: Word[]) =>
+  JSON.stringify(
+    [...new Set(words)].flatMap(({ typed, readings }) =>
+      readings.filter(isCorrectable).map((it) => [it.spelling, it.sound, skeletonForm(it, isIndic(typed))]),
+    ),
   );
-  return sql`
-    insert into ${searchWords} (form, spelling)
-    select distinct form, spelling
-    from (
-      select entry ->> 0 as spelling, entry ->> 1 as sound, entry ->> 2 as skeleton
-      from jsonb_array_elements(${JSON.stringify(entries)}::text::jsonb) as entry
-      where not exists (select from ${searchWords} where form = entry ->> 2 and spelling = entry ->> 0 offset 0)
-    ) as word, lateral (
-      select skeleton
-      union all
-      select overlay(whole placing '' from at for 1)
-      from unnest(array[spelling, sound]) as whole, generate_series(1, length(whole) + 1) as at
-    ) as forms (form)`;
-}
+
+/** Adds the words which are new. Two writers may add the same one: that harms nothing and locks nothing. */
+export const learnWords = sql`
+  insert into ${searchWords} (form, spelling)
+  select distinct form, spelling
+  from (
+    select entry ->> 0 as spelling, entry ->> 1 as sound, entry ->> 2 as skeleton
+    from jsonb_array_elements(${given("entries", "text")}::jsonb) as entry
+    where not exists (select from ${searchWords} where form = entry ->> 2 and spelling = entry ->> 0 offset 0)
+  ) as word, lateral (
+    select skeleton
+    union all
+    select overlay(whole placing '' from at for 1)
+    from unnest(array[spelling, sound]) as whole, generate_series(1, length(whole) + 1) as at
+  ) as forms (form)`;
 
 /** Equal, but for one letter added, dropped or changed, or two neighbours swapped. */
 function withinOneTypo(a: string, b: string): boolean {
@@ -58,7 +61,7 @@ const readEntries = prepared((db) =>
   db
     .select({ form: searchWords.form, spelling: searchWords.spelling })
     .from(searchWords)
-    .where(sql`${searchWords.form} = any((select ${sql.placeholder("forms")}::text[])::text[])`)
+    .where(sql`${searchWords.form} = any(${given("forms", "text[]")}::text[])`)
     .orderBy(searchWords.spelling),
 );
 

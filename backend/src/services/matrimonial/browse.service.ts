@@ -1,8 +1,8 @@
 import { OLDEST_AGE, type ProfileFilters } from "@hub/contract/matrimonial";
-import { and, desc, gt, lt, lte, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, desc, gt, lt, lte, sql, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { filteredPages } from "../../db/prepared";
 import { matriProfiles } from "../../db/schema/matrimonial.schema";
 import type { Actor } from "../actor";
 import { today } from "../calendar";
@@ -12,37 +12,33 @@ import { bornBy, profilesWithInterest, requireViewer, viewerMaySee, visibleProfi
 /** Each word gets a space before it and loses its dots: "bcom" finds "B.Com", and "CA" does not find "BCA". */
 const asWords = (text: SQLWrapper) => sql`' ' || translate(lower(${text}), ',/()-.', '     ')`;
 
-const profilesWhere = (place?: SQL) =>
-  prepared((db) =>
-    profilesWithInterest(db)
-      .where(
-        and(
-          viewerMaySee,
-          place,
-          lte(matriProfiles.dob, sql.placeholder("bornBy")),
-          gt(matriProfiles.dob, sql.placeholder("bornAfter")),
-          sql`strpos(${asWords(matriProfiles.education)}, ${asWords(sql.placeholder("education"))}) > 0`,
-          lt(matriProfiles.seq, sql.placeholder("before")),
-        ),
-      )
-      .orderBy(desc(matriProfiles.seq))
-      .limit(sql.placeholder("rows")),
-  );
+const inCity = sql`lower(${matriProfiles.city}) = lower(${sql.placeholder("city")})`;
 
-const profilesAnywhere = profilesWhere();
-const profilesInCity = profilesWhere(sql`lower(${matriProfiles.city}) = lower(${sql.placeholder("city")})`);
+const profilesWhere = filteredPages({ city: inCity }, (db, filters) =>
+  profilesWithInterest(db)
+    .where(
+      and(
+        viewerMaySee,
+        ...filters,
+        lte(matriProfiles.dob, sql.placeholder("bornBy")),
+        gt(matriProfiles.dob, sql.placeholder("bornAfter")),
+        sql`strpos(${asWords(matriProfiles.education)}, ${asWords(sql.placeholder("education"))}) > 0`,
+        lt(matriProfiles.seq, sql.placeholder("before")),
+      ),
+    )
+    .orderBy(desc(matriProfiles.seq)),
+);
 
 export async function browseProfiles(ctx: Context, actor: Actor, filters: ProfileFilters) {
   const { minAge, maxAge = OLDEST_AGE, city, education, cursor, limit } = filters;
   const viewer = await requireViewer(ctx, actor);
-  const rows = await (city ? profilesInCity : profilesAnywhere)(ctx.db).execute({
+  const rows = await profilesWhere(ctx.db, filters).execute({
     ...viewer,
     city,
     education,
     bornBy: bornBy(ctx, minAge),
     bornAfter: bornBy(ctx, maxAge + 1),
     before: seqBefore(cursor),
-    rows: limit + 1,
   });
   const date = today(ctx);
   return toPage(

@@ -3,7 +3,7 @@ import { and, desc, eq, gte, inArray, lt, or, sql } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { matriInterests, matriProfiles } from "../../db/schema/matrimonial.schema";
 import { members } from "../../db/schema/members.schema";
 import type { Actor } from "../actor";
@@ -24,7 +24,7 @@ function presentInterest(ctx: Context, viewer: Viewer, row: { profile: ProfileRo
   };
 }
 
-const interestsPage = prepared((db) =>
+const interestsPage = preparedPage((db) =>
   db
     .select({ profile: matriProfiles, interest: matriInterests })
     .from(matriInterests)
@@ -44,18 +44,16 @@ const interestsPage = prepared((db) =>
         viewerMaySee,
       ),
     )
-    .orderBy(desc(matriInterests.seq))
-    .limit(sql.placeholder("rows")),
+    .orderBy(desc(matriInterests.seq)),
 );
 
 export async function listInterests(ctx: Context, actor: Actor, { direction, cursor, limit }: InterestFilters) {
   const viewer = await requireViewer(ctx, actor);
-  const rows = await interestsPage(ctx.db).execute({
+  const rows = await interestsPage(ctx.db, limit).execute({
     ...viewer,
     sentBy: direction === "received" ? null : viewer.profileId,
     receivedBy: direction === "sent" ? null : viewer.profileId,
     before: seqBefore(cursor),
-    rows: limit + 1,
   });
   return toPage(
     rows,

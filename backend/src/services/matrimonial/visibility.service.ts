@@ -8,11 +8,11 @@ import { matriInterests, matriProfiles } from "../../db/schema/matrimonial.schem
 import { members } from "../../db/schema/members.schema";
 import { requireAdult, type Actor } from "../actor";
 import { notBlocked } from "../blocks.service";
-import { dateOf, localTime } from "../calendar";
+import { dateIn } from "../calendar";
 import { memberIsPresent } from "../members/member-visibility";
 
 /** The latest date of birth of someone who is this old today. */
-export const bornBy = (ctx: Context, age: number) => dateOf(localTime(ctx).minus({ years: age }));
+export const bornBy = (ctx: Context, age: number) => dateIn(ctx, { years: -age });
 
 const viewerId = sql`${sql.placeholder("memberId")}::uuid`;
 const isApproved = and(sql`${matriProfiles.review} = 'approved'`, not(matriProfiles.hidden));

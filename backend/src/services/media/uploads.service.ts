@@ -2,12 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { MediaPurpose } from "@hub/contract/media";
 import type { Context } from "../../context";
 import { uploads } from "../../db/schema/system.schema";
-import { prepareImage } from "./images";
 import { storageKeysOf, urlsOf, type Upload } from "./media-urls";
 
 export async function storeUpload(ctx: Context, accountId: string, purpose: MediaPurpose, bytes: Buffer) {
   const isPdfProof = purpose === "proof" && bytes.toString("latin1", 0, 5) === "%PDF-";
-  const files = isPdfProof ? { full: bytes, thumb: null } : await prepareImage(bytes);
+  const files = isPdfProof ? { full: bytes, thumb: null } : await (await import("./images")).prepareImage(bytes);
   const upload: Upload = { id: randomUUID(), purpose, format: isPdfProof ? "pdf" : "jpg" };
   const keys = storageKeysOf(upload);
 

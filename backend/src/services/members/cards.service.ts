@@ -8,7 +8,7 @@ import { cardRenewalRequests } from "../../db/schema/points.schema";
 import { notifications } from "../../db/schema/system.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
-import { dateOf, localTime, today } from "../calendar";
+import { dateIn, today } from "../calendar";
 import { notify, notifyAdmins } from "../notifications.service";
 import { remind } from "../reminders.service";
 import { readMemberRecord } from "./member-records.service";
@@ -112,7 +112,7 @@ const REMINDER_STAGES = [
 ];
 
 export async function remindOfExpiringCards(ctx: Context): Promise<void> {
-  const dayAt = (days: number) => dateOf(localTime(ctx).plus({ days }));
+  const dayAt = (days: number) => dateIn(ctx, { days });
   for (const { from, to, type, says } of REMINDER_STAGES) {
     const key = sql<string>`${`card:${to}:`} || ${membershipCards.validUntil}`;
     const sentBefore = ctx.db

@@ -1,7 +1,6 @@
-import { toLatinDigits } from "@hub/contract/digits";
 import type { ManagedMember, MemberRecord, MemberSearch } from "@hub/contract/member-admin";
 import type { PageQuery } from "@hub/contract/paging";
-import { and, desc, eq, gt, isNull, lt, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, lt } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { seqAfter, seqBefore, toPage } from "../../db/cursor";
@@ -11,6 +10,7 @@ import { cardRenewalRequests } from "../../db/schema/points.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { isConfiguredAdmin } from "../auth/identifiers";
 import { imageUrl } from "../media/media-urls";
+import { memberMatches } from "./member-search";
 import { memberIsPresent } from "./member-visibility";
 import { presentCard } from "./profile.service";
 
@@ -39,18 +39,16 @@ const presentMember = (ctx: Context, { member, card, request }: Row): ManagedMem
   createdAt: member.createdAt.toISOString(),
 });
 
-/** `MBR-000123`, `mbr 123` and `123` are one member number. Anything else is words of a name, in any order. */
-function matching(typed: string) {
-  const digits = /^(?:mbr)?[\s-]*0*(\d+)$/i.exec(toLatinDigits(typed))?.[1];
-  if (digits) return eq(membershipCards.memberNo, `MBR-${digits.padStart(6, "0")}`);
-  return and(...typed.split(/\s+/).map((word) => sql`strpos(lower(${members.name}), lower(${word})) > 0`));
-}
-
 export async function searchMembers(ctx: Context, actor: Actor, { q, role, cursor, limit }: MemberSearch) {
   requireAdmin(actor);
   const rows = await memberRows(ctx)
     .where(
-      and(notDeleted, lt(members.seq, seqBefore(cursor)), q ? matching(q) : undefined, role && eq(members.role, role)),
+      and(
+        notDeleted,
+        lt(members.seq, seqBefore(cursor)),
+        q ? memberMatches(q) : undefined,
+        role && eq(members.role, role),
+      ),
     )
     .orderBy(desc(members.seq))
     .limit(limit + 1);

@@ -9,7 +9,7 @@ import { accounts, retiredIdentifiers } from "../../db/schema/auth.schema";
 import { members, membershipCards } from "../../db/schema/members.schema";
 import type { Actor } from "../actor";
 import { identifierHashes, isConfiguredAdmin } from "../auth/identifiers";
-import { dateOf, localTime, today } from "../calendar";
+import { dateIn, today } from "../calendar";
 import { attachUpload } from "../media/attachments.service";
 import { imageUrl } from "../media/media-urls";
 import { awardPoints } from "../points/ledger.service";
@@ -71,7 +71,7 @@ export function createProfile(ctx: Context, accountId: string, { photoUrl, ...de
     await ctx.db.insert(membershipCards).values({
       memberId: member.id,
       memberNo: `MBR-${String(member.seq).padStart(6, "0")}`,
-      validUntil: dateOf(localTime(ctx).plus({ months: CARD_MONTHS })),
+      validUntil: dateIn(ctx, { months: CARD_MONTHS }),
     });
     const earlierAccounts = await ctx.db.$count(
       retiredIdentifiers,

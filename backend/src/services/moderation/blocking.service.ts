@@ -6,7 +6,7 @@ import { found, invalidFields } from "../../api-error";
 import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { blocks } from "../../db/schema/blocks.schema";
 import { members } from "../../db/schema/members.schema";
 import type { Actor } from "../actor";
@@ -27,10 +27,12 @@ const selectBlocks = (db: Db, ...conditions: SQL[]) =>
     .leftJoin(members, and(eq(members.id, blocks.blockedId), isNull(blocks.profileId)))
     .where(and(...conditions));
 
-const blocksPage = prepared((db) =>
-  selectBlocks(db, eq(blocks.blockerId, sql.placeholder("blockerId")), lt(blocks.seq, sql.placeholder("before")))
-    .orderBy(desc(blocks.seq))
-    .limit(sql.placeholder("limit")),
+const blocksPage = preparedPage((db) =>
+  selectBlocks(
+    db,
+    eq(blocks.blockerId, sql.placeholder("blockerId")),
+    lt(blocks.seq, sql.placeholder("before")),
+  ).orderBy(desc(blocks.seq)),
 );
 
 const presentBlock = (row: Awaited<ReturnType<typeof selectBlocks>>[number]): Block => ({
@@ -42,7 +44,7 @@ const presentBlock = (row: Awaited<ReturnType<typeof selectBlocks>>[number]): Bl
 });
 
 export async function listBlocks(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
-  const rows = await blocksPage(ctx.db).execute({ blockerId: actor.id, before: seqBefore(cursor), limit: limit + 1 });
+  const rows = await blocksPage(ctx.db, limit).execute({ blockerId: actor.id, before: seqBefore(cursor) });
   return toPage(rows, limit, (row) => row.seq, presentBlock);
 }
 

@@ -4,7 +4,7 @@ import { and, desc, eq, gte, lt, sql } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { prepared, preparedPage } from "../../db/prepared";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
 import { members } from "../../db/schema/members.schema";
 import { pointEntries } from "../../db/schema/points.schema";
@@ -22,7 +22,7 @@ const entryDetail = sql<string | null>`case
     where ${auditEntries.targetId} = ${pointEntries.refId})
   end`;
 
-const entriesBefore = prepared((db) =>
+const entriesBefore = preparedPage((db) =>
   db
     .select({
       seq: pointEntries.seq,
@@ -38,12 +38,11 @@ const entriesBefore = prepared((db) =>
     .from(pointEntries)
     .innerJoin(members, eq(members.id, pointEntries.memberId))
     .where(and(eq(pointEntries.memberId, sql.placeholder("memberId")), lt(pointEntries.seq, sql.placeholder("before"))))
-    .orderBy(desc(pointEntries.seq))
-    .limit(sql.placeholder("limit")),
+    .orderBy(desc(pointEntries.seq)),
 );
 
 export async function readLedger(ctx: Context, memberId: string, { cursor, limit }: PageQuery) {
-  const rows = await entriesBefore(ctx.db).execute({ memberId, before: seqBefore(cursor), limit: limit + 1 });
+  const rows = await entriesBefore(ctx.db, limit).execute({ memberId, before: seqBefore(cursor) });
   const page = toPage(
     rows,
     limit,

@@ -8,14 +8,14 @@ import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { readCursor, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
-import { prepared } from "../../db/prepared";
+import { prepared, preparedPage } from "../../db/prepared";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
 import { members, membershipCards } from "../../db/schema/members.schema";
 import { stores } from "../../db/schema/stores.schema";
 import type { Actor } from "../actor";
 import { today } from "../calendar";
 import { imageUrl } from "../media/media-urls";
-import { memberIsPresent } from "../members/member-visibility";
+import { isPresent } from "../members/member-visibility";
 import { isUsableOn } from "./redemption-rows";
 
 /** Needs `stores` joined. */
@@ -62,7 +62,7 @@ const offers = (db: Db) =>
         where ${redemptions.benefitId} = ${benefits.id} and ${countsTowardsLimit(memberId, day)})`,
       // A store whose plan has merely run out still honours codes.
       partnerGone: sql<boolean>`${stores.id} is not null and (${stores.suspendedAt} is not null
-        or not exists (select from ${members} where ${members.id} = ${stores.ownerId} and ${memberIsPresent}))`,
+        or not ${isPresent(stores.ownerId)})`,
     })
     .from(benefits)
     .leftJoin(stores, eq(stores.id, benefits.storeId))
@@ -92,7 +92,7 @@ export async function readOffer(ctx: Context, actor: Actor, benefitId: string): 
   return presentOffer(offer, ctx.clock.now());
 }
 
-const offersAfter = prepared((db) =>
+const offersAfter = preparedPage((db) =>
   offers(db)
     .where(
       and(
@@ -101,8 +101,7 @@ const offersAfter = prepared((db) =>
         sql`(${benefits.pointsCost}, ${benefits.seq}) > (${sql.placeholder("cost")}, ${sql.placeholder("seq")})`,
       ),
     )
-    .orderBy(benefits.pointsCost, benefits.seq)
-    .limit(sql.placeholder("limit")),
+    .orderBy(benefits.pointsCost, benefits.seq),
 );
 
 const costAndSeq = z.tuple([wholeNumber(0), z.int()]);
@@ -110,13 +109,12 @@ const costAndSeq = z.tuple([wholeNumber(0), z.int()]);
 export async function listOffers(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
   const [cost, seq] = readCursor(cursor, costAndSeq) ?? [0, 0];
   const now = ctx.clock.now();
-  const rows = await offersAfter(ctx.db).execute({
+  const rows = await offersAfter(ctx.db, limit).execute({
     memberId: actor.id,
     day: today(ctx),
     now,
     cost,
     seq,
-    limit: limit + 1,
   });
   return toPage(
     rows,

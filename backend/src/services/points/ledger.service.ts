@@ -2,6 +2,7 @@ import { AWARDS, type AwardReason, type PointReason } from "@hub/contract/points
 import { eq, sql } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
 import type { Context } from "../../context";
+import { placeholders, prepared } from "../../db/prepared";
 import { pointEntries } from "../../db/schema/points.schema";
 import { startOfToday } from "../calendar";
 import { sendToMembers } from "../events.service";
@@ -19,6 +20,13 @@ interface Entry {
 
 const keyOf = (reason: PointReason, refId?: string) => `${reason}:${refId}`;
 
+const ledgerArguments = placeholders("memberId", "amount", "reason", "onceKey", "refId", "now", "perDay", "since");
+const ledgerCall = prepared((db) =>
+  db
+    .select({ applied: sql<number>`applied`, balance: sql<number>`balance`, missing: sql<number>`missing` })
+    .from(sql`write_ledger${Object.values(ledgerArguments)}`),
+);
+
 /**
  * The only way to change a balance: see `write_ledger` in the migrations. It locks the member's row until the
  * caller's transaction ends, so take any other lock first.
@@ -27,11 +35,8 @@ export async function writeLedger(
   ctx: Context,
   { memberId, amount, reason, refId, onceKey = keyOf(reason, refId), perDay = null }: Entry,
 ): Promise<{ delta: number; balance: number }> {
-  const { rows } = await ctx.db.execute<{ applied: number; balance: number; missing: number }>(
-    sql`select * from write_ledger(${memberId}, ${amount}, ${reason}, ${onceKey}, ${refId ?? null},
-      ${ctx.clock.now()}, ${perDay}, ${perDay === null ? null : startOfToday(ctx)})`,
-  );
-  const { applied, balance, missing } = found(rows);
+  const entry = { memberId, amount, reason, onceKey, refId, perDay, now: ctx.clock.now(), since: startOfToday(ctx) };
+  const { applied, balance, missing } = found(await ledgerCall(ctx.db).execute(entry));
   if (missing > 0) throw new ApiError("INSUFFICIENT_POINTS", { missing });
   return { delta: applied, balance };
 }

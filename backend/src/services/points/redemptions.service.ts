@@ -4,34 +4,41 @@ import { and, desc, eq, gt, isNotNull, isNull, lt, or, sql, type SQL } from "dri
 import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { placeholders, prepared, preparedPage } from "../../db/prepared";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
 import type { Actor } from "../actor";
-import { dateOf, localTime, today } from "../calendar";
+import { dateIn, today } from "../calendar";
 import { notify } from "../notifications.service";
 import { countsTowardsLimit, readOffer } from "./benefits.service";
 import { writeLedger } from "./ledger.service";
 import { newCode } from "./redemption-codes";
 import { hasLapsedBy, isUsableOn, notUsable, presentRedemption, redemptionRows } from "./redemption-rows";
 
-async function takeFromStock(ctx: Context, benefitId: string): Promise<void> {
-  const taken = await ctx.db
+const lowerStock = prepared((db) =>
+  db
     .update(benefits)
     .set({ stock: sql`${benefits.stock} - 1` })
-    .where(and(eq(benefits.id, benefitId), or(gt(benefits.stock, 0), isNull(benefits.stock))))
-    .returning({ id: benefits.id });
-  if (taken.length === 0) throw new ApiError("OUT_OF_STOCK");
+    .where(and(eq(benefits.id, sql.placeholder("benefitId")), or(gt(benefits.stock, 0), isNull(benefits.stock))))
+    .returning({ id: benefits.id }),
+);
+
+async function takeFromStock(ctx: Context, benefitId: string): Promise<void> {
+  if ((await lowerStock(ctx.db).execute({ benefitId })).length === 0) throw new ApiError("OUT_OF_STOCK");
 }
+
+const insertCode = prepared((db) =>
+  db
+    .insert(redemptions)
+    .values(placeholders("id", "memberId", "benefitId", "code", "pointsPaid", "validUntil", "createdAt"))
+    .onConflictDoNothing({ target: redemptions.code })
+    .returning({ code: redemptions.code }),
+);
 
 async function insertWithFreeCode(
   ctx: Context,
   values: Omit<typeof redemptions.$inferInsert, "code">,
 ): Promise<string> {
-  const [inserted] = await ctx.db
-    .insert(redemptions)
-    .values({ ...values, code: newCode() })
-    .onConflictDoNothing({ target: redemptions.code })
-    .returning({ code: redemptions.code });
+  const [inserted] = await insertCode(ctx.db).execute({ ...values, code: newCode() });
   return inserted?.code ?? insertWithFreeCode(ctx, values);
 }
 
@@ -55,7 +62,7 @@ export async function redeem(ctx: Context, actor: Actor, { benefitId, pointsCost
     }
 
     const createdAt = ctx.clock.now();
-    const validUntil = dateOf(localTime(ctx).plus({ days: offer.codeValidDays }));
+    const validUntil = dateIn(ctx, { days: offer.codeValidDays });
     const code = await insertWithFreeCode(ctx, { id, memberId, benefitId, pointsPaid, validUntil, createdAt });
     return {
       id,
@@ -71,7 +78,7 @@ export async function redeem(ctx: Context, actor: Actor, { benefitId, pointsCost
   });
 }
 
-const codesBefore = prepared((db) =>
+const codesBefore = preparedPage((db) =>
   redemptionRows(db, sql.placeholder("day"))
     .where(
       and(
@@ -80,17 +87,15 @@ const codesBefore = prepared((db) =>
         or(sql`${sql.placeholder("anyStatus")}`, isUsableOn(sql.placeholder("day"))),
       ),
     )
-    .orderBy(desc(redemptions.seq))
-    .limit(sql.placeholder("limit")),
+    .orderBy(desc(redemptions.seq)),
 );
 
 export async function listCodes(ctx: Context, actor: Actor, { cursor, limit, status }: CodesQuery) {
-  const rows = await codesBefore(ctx.db).execute({
+  const rows = await codesBefore(ctx.db, limit).execute({
     memberId: actor.id,
     day: today(ctx),
     anyStatus: status === undefined,
     before: seqBefore(cursor),
-    limit: limit + 1,
   });
   return toPage(rows, limit, (row) => row.seq, presentRedemption);
 }

@@ -1,8 +1,9 @@
-import { eq, not, sql } from "drizzle-orm";
-import { ApiError, found } from "../../api-error";
+import { not } from "drizzle-orm";
+import { ApiError } from "../../api-error";
 import type { Context } from "../../context";
 import { products } from "../../db/schema/products.schema";
 import { productLimitInForce, type StoreRow } from "../stores/store-access";
+import { countProducts } from "./product-counts";
 
 /** How many products a write adds, and by how many it raises the number that buyers can see. */
 export interface Growth {
@@ -13,12 +14,7 @@ export interface Growth {
 /** The limit in force, and by how many products `growth` would pass it. */
 export async function excessOf(ctx: Context, store: StoreRow, growth: Growth) {
   const limit = await productLimitInForce(ctx, store);
-  const now = found(
-    await ctx.db
-      .select({ all: sql<number>`count(*)`, shown: sql<number>`count(*) filter (where ${not(products.hidden)})` })
-      .from(products)
-      .where(eq(products.storeId, store.id)),
-  );
+  const now = await countProducts(ctx, store.id);
   // A store that is already past a lowered limit may still do whatever does not grow it.
   const past = (count: number, more: number) => Math.min(more, count + more - limit);
   return { limit, excess: Math.max(0, past(now.all, growth.added), past(now.shown, growth.shown)) };

@@ -1,13 +1,16 @@
 import type { Page } from "@hub/contract/paging";
 import type { Product, ProductDetail, ProductListQuery } from "@hub/contract/products";
-import { and, desc, eq, getTableColumns, lt, not, or, sql } from "drizzle-orm";
+import { and, desc, eq, lt, not, or, sql, type SQL } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { filteredPages, given, prepared } from "../../db/prepared";
+import { searchProducts } from "../../db/schema/market.schema";
 import { products } from "../../db/schema/products.schema";
 import { stores } from "../../db/schema/stores.schema";
 import type { Actor } from "../actor";
+import { keyQuery } from "../market/search-terms";
+import { wordsOf } from "../market/word-keys";
 import { storeIsPublic } from "../stores/store-visibility";
 import { presentProduct } from "./product-view";
 
@@ -15,27 +18,32 @@ const readerOwnsStore = eq(stores.ownerId, sql.placeholder("readerId"));
 const storeIsOpen = storeIsPublic(sql.placeholder("now"));
 const readerMaySee = or(readerOwnsStore, and(not(products.hidden), storeIsOpen));
 
-const pageOfProducts = prepared((db) =>
+const FILTERS = {
+  filter: sql`case ${sql.placeholder("filter")}::text
+    when 'inStock' then ${products.inStock}
+    when 'outOfStock' then not ${products.inStock}
+    when 'hidden' then ${products.hidden} end`,
+  q: sql`(concat_ws(' ', ${products.name}, ${products.unit}, ${products.sku}) ilike all (${given("patterns", "text[]")}::text[])
+    or (select keys @@ ${given("inName", "tsquery")} from ${searchProducts} where product_seq = ${products.seq}))`,
+};
+
+const storeFact = (fact: SQL) =>
+  sql`(select ${fact} from ${stores} where ${stores.id} = ${sql.placeholder("storeId")})`;
+
+// Asked in subqueries, the store is judged once and not for each row.
+const pageOfProducts = filteredPages(FILTERS, (db, filters) =>
   db
-    .select(getTableColumns(products))
+    .select()
     .from(products)
-    .innerJoin(stores, eq(stores.id, products.storeId))
     .where(
       and(
         eq(products.storeId, sql.placeholder("storeId")),
         lt(products.seq, sql.placeholder("before")),
-        readerMaySee,
-        sql`case ${sql.placeholder("filter")}::text
-          when 'inStock' then ${products.inStock}
-          when 'outOfStock' then not ${products.inStock}
-          when 'hidden' then ${products.hidden}
-          else true end`,
-        sql`concat_ws(' ', ${products.name}, ${products.unit}, ${products.sku})
-          ilike all (${sql.placeholder("patterns")}::text[])`,
+        or(and(not(products.hidden), storeFact(storeIsOpen)), storeFact(readerOwnsStore)),
+        ...filters,
       ),
     )
-    .orderBy(desc(products.seq))
-    .limit(sql.placeholder("rows")),
+    .orderBy(desc(products.seq)),
 );
 
 const visibleStore = prepared((db) =>
@@ -63,12 +71,12 @@ export async function listProducts(
   { cursor, limit, q, filter }: ProductListQuery,
 ): Promise<Page<Product>> {
   const scope = { storeId, readerId: actor.id, now: ctx.clock.now() };
-  const rows = await pageOfProducts(ctx.db).execute({
+  const rows = await pageOfProducts(ctx.db, { q, filter: filter !== "all", limit }).execute({
     ...scope,
     filter,
     patterns: patternsOf(q),
+    inName: keyQuery(wordsOf(q), { namesOnly: true }) || null,
     before: seqBefore(cursor),
-    rows: limit + 1,
   });
   if (rows.length === 0) found(await visibleStore(ctx.db).execute(scope));
   return toPage(rows, limit, (row) => row.seq, presentProduct);

@@ -9,10 +9,9 @@ import { lockOwnedStore, ownedStore, type StoreRow } from "../stores/store-acces
 import { excessOf, requireRoom, type Growth } from "./product-limit";
 import { refuseTakenSku } from "./product-writes.service";
 import { cellsOf } from "./sheets/cells";
-import { writeCsv } from "./sheets/csv";
+import { writeCsv } from "./sheets/write-csv";
 import { readPastedList } from "./sheets/pasted-list";
 import { planImport, type ImportPlan } from "./sheets/plan-import";
-import { readSheet } from "./sheets/read-sheet";
 import type { Sheet } from "./sheets/sheet";
 
 type ImportRequest = ImportOptions & { fixes?: RowFix[] };
@@ -55,20 +54,14 @@ async function save(ctx: Context, storeId: string, { creates, updates }: ImportP
     update ${products} set (${COLUMNS}) = (${SHEET_VALUES})
     from ${asTable(updates.map(({ before, after }) => ({ ...after, id: before.id })))}
     where ${products.id} = sheet.id and ${products.storeId} = ${storeId}`);
-  const created = await ctx.db.execute<{
-    id: string;
-    seq: number;
-    storeId: string;
-    name: string;
-    description: string;
-  }>(sql`
+  const created = await ctx.db.execute<{ seq: number; name: string; description: string }>(sql`
     insert into ${products} (store_id, created_at, ${COLUMNS})
     select ${storeId}, ${ctx.clock.now()}, ${SHEET_VALUES} from ${asTable(creates)} order by ordinality
-    returning id, seq, store_id as "storeId", name, description`);
+    returning seq, name, description`);
   const reworded = updates
     .filter(({ before, after }) => before.name !== after.name || before.description !== after.description)
     .map(({ before, after }) => ({ ...before, ...after }));
-  await indexProducts(ctx, [...created.rows, ...reworded]);
+  await indexProducts(ctx, storeId, [...created.rows, ...reworded]);
 }
 
 const resultOf = ({ creates, updates, unchanged, errors }: ImportPlan, { ignoredColumns }: Sheet): ImportResult => ({
@@ -98,6 +91,7 @@ async function importRows(ctx: Context, actor: Actor, store: StoreRow, sheet: Sh
 
 export async function importFile(ctx: Context, actor: Actor, storeId: string, bytes: Buffer, request: ImportRequest) {
   const store = await ownedStore(ctx, actor, storeId);
+  const { readSheet } = await import("./sheets/read-sheet");
   return importRows(ctx, actor, store, await readSheet(bytes), request);
 }
 

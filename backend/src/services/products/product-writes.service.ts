@@ -1,9 +1,10 @@
 import { problem } from "@hub/contract/problems";
 import { mrpCoversPrice, type BulkChange, type Product, type ProductInput } from "@hub/contract/products";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { ApiError, found, invalidFields } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { whenViolates } from "../../db/errors";
+import { placeholders, prepared } from "../../db/prepared";
 import { products } from "../../db/schema/products.schema";
 import { stores } from "../../db/schema/stores.schema";
 import { requireAdmin, type Actor } from "../actor";
@@ -34,12 +35,31 @@ function requireMrpCoversPrice(prices: Parameters<typeof mrpCoversPrice>[0]): vo
 const attachPhotos = (ctx: Context, actor: Actor, urls: string[] | undefined, keep?: string[]) =>
   urls && attachUploads(ctx, actor, { purpose: "product", field: "imageUrls", urls, keep });
 
+const productById = prepared((db) =>
+  db
+    .select()
+    .from(products)
+    .where(eq(products.id, sql.placeholder("productId"))),
+);
+
 /** Every write locks the store first, so the product that is read afterwards is current. */
 async function lockOwnedProduct(ctx: Context, actor: Actor, productId: string) {
-  const read = async () => found(await ctx.db.select().from(products).where(eq(products.id, productId)));
+  const read = async () => found(await productById(ctx.db).execute({ productId }));
   const store = await lockOwnedStore(ctx, actor, (await read()).storeId);
   return { store, product: await read() };
 }
+
+const BLANK_PRODUCT = { mrpMinor: null, unit: null, sku: null, description: "", inStock: true, hidden: false };
+
+const insertProduct = prepared((db) =>
+  db
+    .insert(products)
+    .values({
+      ...placeholders("name", "priceMinor", "mrpMinor", "unit", "sku", "description", "inStock", "hidden"),
+      ...placeholders("storeId", "imageIds", "createdAt"),
+    })
+    .returning(),
+);
 
 export function createProduct(ctx: Context, actor: Actor, storeId: string, input: ProductInput): Promise<Product> {
   const { imageUrls, ...fields } = input;
@@ -48,12 +68,10 @@ export function createProduct(ctx: Context, actor: Actor, storeId: string, input
     requireMrpCoversPrice(fields);
     await requireRoom(ctx, store, { added: 1, shown: 0 });
     const imageIds = await attachPhotos(ctx, actor, imageUrls);
-    const created = await ctx.db
-      .insert(products)
-      .values({ ...fields, storeId, imageIds, createdAt: ctx.clock.now() })
-      .returning()
+    const created = await insertProduct(ctx.db)
+      .execute({ ...BLANK_PRODUCT, ...fields, storeId, imageIds: imageIds ?? [], createdAt: ctx.clock.now() })
       .catch(refuseTakenSku);
-    await indexProducts(ctx, created);
+    await indexProducts(ctx, storeId, created);
     return presentProduct(found(created));
   });
 }
@@ -77,7 +95,8 @@ export function updateProduct(
         .returning()
         .catch(refuseTakenSku),
     );
-    if (after.name !== before.name || after.description !== before.description) await indexProducts(ctx, [after]);
+    if (after.name !== before.name || after.description !== before.description)
+      await indexProducts(ctx, store.id, [after]);
     return presentProduct(after);
   });
 }

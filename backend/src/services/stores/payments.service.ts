@@ -4,7 +4,7 @@ import QRCode from "qrcode";
 import { ApiError, found } from "../../api-error";
 import type { Context } from "../../context";
 import { seqBefore, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { payments } from "../../db/schema/payments.schema";
 import { stores } from "../../db/schema/stores.schema";
 import type { Actor } from "../actor";
@@ -24,18 +24,17 @@ export async function visiblePayment(ctx: Context, actor: Actor, id: string): Pr
 export const readPayment = async (ctx: Context, actor: Actor, id: string) =>
   presentPayment(ctx, await visiblePayment(ctx, actor, id));
 
-const historyPage = prepared((db) =>
+const historyPage = preparedPage((db) =>
   db
     .select()
     .from(payments)
     .where(and(eq(payments.storeId, sql.placeholder("storeId")), lt(payments.seq, sql.placeholder("before"))))
-    .orderBy(desc(payments.seq))
-    .limit(sql.placeholder("limit")),
+    .orderBy(desc(payments.seq)),
 );
 
 export async function listStorePayments(ctx: Context, actor: Actor, storeId: string, { cursor, limit }: PageQuery) {
   await ownedStore(ctx, actor, storeId);
-  const rows = await historyPage(ctx.db).execute({ storeId, before: seqBefore(cursor), limit: limit + 1 });
+  const rows = await historyPage(ctx.db, limit).execute({ storeId, before: seqBefore(cursor) });
   return toPage(
     rows,
     limit,

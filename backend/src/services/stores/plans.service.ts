@@ -5,7 +5,7 @@ import { z } from "zod";
 import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { readCursor, toPage } from "../../db/cursor";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { storePlans } from "../../db/schema/stores.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
@@ -22,7 +22,7 @@ const presentPlan = ({ id, name, priceMinor, currency, months, maxProducts, acti
   active,
 });
 
-const plansAfter = prepared((db) =>
+const plansAfter = preparedPage((db) =>
   db
     .select()
     .from(storePlans)
@@ -30,15 +30,14 @@ const plansAfter = prepared((db) =>
       sql`(${storePlans.active} or ${sql.placeholder("withRetired")})
         and (${storePlans.priceMinor}, ${storePlans.seq}) > (${sql.placeholder("price")}, ${sql.placeholder("seq")})`,
     )
-    .orderBy(storePlans.priceMinor, storePlans.seq)
-    .limit(sql.placeholder("limit")),
+    .orderBy(storePlans.priceMinor, storePlans.seq),
 );
 
 const planPosition = z.tuple([z.int32(), z.int()]);
 
 async function listPlans(ctx: Context, { cursor, limit }: PageQuery, withRetired: boolean) {
   const [price, seq] = readCursor(cursor, planPosition) ?? [0, 0];
-  const rows = await plansAfter(ctx.db).execute({ withRetired, price, seq, limit: limit + 1 });
+  const rows = await plansAfter(ctx.db, limit).execute({ withRetired, price, seq });
   return toPage(rows, limit, (row) => [row.priceMinor, row.seq], presentPlan);
 }
 

@@ -7,6 +7,7 @@ import { members, membershipCards } from "../../db/schema/members.schema";
 import { stores } from "../../db/schema/stores.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
+import { memberMatches } from "../members/member-search";
 import { lockStore } from "./store-access";
 import { notifyOwner } from "./store-notices";
 import { presentOwnStore, presentStore } from "./store-views";
@@ -23,9 +24,8 @@ function hasStatus(status: StoreStatus, now: Date): SQL | undefined {
 
 /** Spaces are ignored, so that a phone number is found as people write it. */
 const mentions = (typed: string) =>
-  sql`strpos(
-    replace(lower(concat_ws('|', ${stores.name}, ${stores.phone}, ${members.name}, ${membershipCards.memberNo})), ' ', ''),
-    replace(lower(${typed}), ' ', '')) > 0`;
+  sql`(strpos(replace(lower(${stores.name} || '|' || ${stores.phone}), ' ', ''), replace(lower(${typed}), ' ', '')) > 0
+    or ${stores.ownerId} in (select ${members.id} from ${members} where ${memberMatches(typed)}))`;
 
 export async function searchStores(ctx: Context, admin: Actor, { q, status, cursor, limit }: StoreSearch) {
   requireAdmin(admin);

@@ -1,11 +1,12 @@
 import { RENEW_WITHIN_DAYS, type OwnStore, type Store, type StoreStatus } from "@hub/contract/stores";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
+import { prepared } from "../../db/prepared";
 import { payments } from "../../db/schema/payments.schema";
-import { products } from "../../db/schema/products.schema";
 import { auditEntries, auditNotes } from "../../db/schema/system.schema";
 import { DAY_MS } from "../calendar";
 import { imageUrl } from "../media/media-urls";
+import { countProducts } from "../products/product-counts";
 import { paymentIsOpen, presentPayment } from "./payment-records";
 import type { StoreRow } from "./store-access";
 import { presentTerm } from "./term-schedule";
@@ -35,23 +36,27 @@ async function suspendReasonOf(ctx: Context, storeId: string): Promise<string | 
   return latest?.note ?? null;
 }
 
+const openOrLastPayment = prepared((db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.storeId, sql.placeholder("id")))
+    .orderBy(desc(paymentIsOpen), desc(payments.seq))
+    .limit(1),
+);
+
 export async function presentOwnStore(ctx: Context, store: StoreRow): Promise<OwnStore> {
   const { id, expiresAt, suspendedAt, shared } = store;
   const now = ctx.clock.now();
   const terms = await unspentTerms(ctx, id, now);
   const { planName, maxProducts } = terms[0] ?? (await planInForce(ctx, store));
-  const [lastPayment] = await ctx.db
-    .select()
-    .from(payments)
-    .where(eq(payments.storeId, id))
-    .orderBy(desc(paymentIsOpen), desc(payments.seq))
-    .limit(1);
+  const [lastPayment] = await openOrLastPayment(ctx.db).execute({ id });
   return {
     ...presentStore(ctx, store),
     expiresAt: expiresAt?.toISOString() ?? null,
     planName,
     maxProducts,
-    productCount: await ctx.db.$count(products, eq(products.storeId, id)),
+    productCount: (await countProducts(ctx, id)).all,
     renewable: !suspendedAt && !!expiresAt && expiresAt.getTime() - now.getTime() <= RENEW_WITHIN_DAYS * DAY_MS,
     shared,
     suspendReason: suspendedAt && (await suspendReasonOf(ctx, id)),

@@ -1,9 +1,8 @@
 import { sql, type Placeholder } from "drizzle-orm";
-import { members } from "../../db/schema/members.schema";
 import { stores } from "../../db/schema/stores.schema";
-import { memberIsPresent } from "../members/member-visibility";
+import { isPresent } from "../members/member-visibility";
 
 /** Paid up, not suspended, and its owner still here. Judged at each read, so it waits for no job. */
 export const storeIsPublic = (now: Date | Placeholder) =>
   sql<boolean>`(${stores.expiresAt} > ${now} and ${stores.suspendedAt} is null
-    and exists (select from ${members} where ${members.id} = ${stores.ownerId} and ${memberIsPresent}))`;
+    and ${isPresent(stores.ownerId)})`;

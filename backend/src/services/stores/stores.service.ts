@@ -33,8 +33,15 @@ export function openStore(ctx: Context, actor: Actor, { logoUrl, ...details }: S
   });
 }
 
+const storeOfOwner = prepared((db) =>
+  db
+    .select()
+    .from(stores)
+    .where(eq(stores.ownerId, sql.placeholder("id"))),
+);
+
 export const readMyStore = async (ctx: Context, actor: Actor) =>
-  presentOwnStore(ctx, found(await ctx.db.select().from(stores).where(eq(stores.ownerId, actor.id))));
+  presentOwnStore(ctx, found(await storeOfOwner(ctx.db).execute({ id: actor.id })));
 
 const storeById = prepared((db) =>
   db

@@ -1,7 +1,7 @@
 import { plainRupees } from "@hub/contract/money";
 import { financialYearName, type Takings, type UnmatchedCause } from "@hub/contract/treasury";
 import { stringify } from "csv-stringify/sync";
-import { and, eq, gte, lt, min, or } from "drizzle-orm";
+import { and, eq, gte, lt, min, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { DateTime } from "luxon";
 import { found } from "../../api-error";
@@ -53,37 +53,58 @@ const startOfYear = (ctx: Context, year: number) => localTime(ctx).startOf("year
 const localDate = (ctx: Context, at: Date) => dateOf(localTime(ctx, at));
 
 /** A receipt counts on the day that the money was paid, and a reversal, as a negative line, on its own day. */
+function entriesOf(ctx: Context, year: number) {
+  const [from, until] = [dateOf(startOfYear(ctx, year)), dateOf(startOfYear(ctx, year + 1))];
+  const entriesOn = (day: SQLWrapper, sign: SQL) => sql`
+    select id as payment_id, ${day} as day, ${sign} amount_minor as booked from ${payments}
+    where receipt_no is not null and ${day} >= ${from} and ${day} < ${until}`;
+  const reversedOn = sql`(${payments.reversedAt} at time zone ${ctx.settings.COMMUNITY_TIME_ZONE})::date`;
+  return sql`(${entriesOn(payments.paidOn, sql`+`)}
+    union all ${entriesOn(reversedOn, sql`-`)} and ${payments.status} = 'reversed') as entry`;
+}
+
 async function bookLines(ctx: Context, year: number): Promise<BookLine[]> {
-  const [from, until] = [startOfYear(ctx, year), startOfYear(ctx, year + 1)];
   const rows = await ctx.db
-    .select({ payment: payments, receipt: receipts, confirmer: confirmers.name, reverser: reversers.name })
-    .from(payments)
+    .select({
+      date: sql<string>`entry.day::text`,
+      amountMinor: sql<number>`entry.booked`,
+      payment: payments,
+      receipt: receipts,
+      confirmer: confirmers.name,
+      reverser: reversers.name,
+    })
+    .from(entriesOf(ctx, year))
+    .innerJoin(payments, sql`${payments.id} = entry.payment_id`)
     .innerJoin(receipts, eq(receipts.paymentId, payments.id))
     .leftJoin(confirmers, eq(confirmers.id, payments.confirmedBy))
     .leftJoin(reversers, eq(reversers.id, payments.reversedBy))
-    .where(
-      and(
-        lt(payments.paidOn, dateOf(until)),
-        or(gte(payments.paidOn, dateOf(from)), gte(payments.reversedAt, from.toJSDate())),
-      ),
-    )
-    .orderBy(receipts.financialYear, receipts.serial);
+    .orderBy(receipts.financialYear, receipts.serial, sql`entry.booked desc`);
 
-  const lines = rows.flatMap(({ payment, receipt: { storeName, payerName, issuedAt }, confirmer, reverser }) => {
-    const { id: paymentId, receiptNo, method, reference, planName, amountMinor, reversedAt } = payment;
-    const issuedOn = localDate(ctx, issuedAt);
-    const received: BookLine = {
-      ...{ paymentId, receiptNo, method, reference, planName, storeName, payerName, issuedOn, amountMinor },
-      date: payment.paidOn ?? issuedOn,
-      entry: reversedAt ? "Receipt (cancelled)" : "Receipt",
-      by: confirmer ?? (payment.confirmedVia === "webhook" ? "Bank notification" : "Test provider"),
-      note: payment.note,
-    };
-    if (!reversedAt) return [received];
-    const reversal = { date: localDate(ctx, reversedAt), entry: "Reversal", amountMinor: -amountMinor };
-    return [received, { ...received, ...reversal, by: reverser, note: payment.message }];
-  });
-  return lines.filter(({ date }) => date >= dateOf(from) && date < dateOf(until));
+  return rows.map(
+    ({ date, amountMinor, payment, receipt: { storeName, payerName, issuedAt }, confirmer, reverser }) => {
+      const { id: paymentId, receiptNo, method, reference, planName } = payment;
+      const issuedOn = localDate(ctx, issuedAt);
+      const line = {
+        date,
+        amountMinor,
+        paymentId,
+        receiptNo,
+        method,
+        reference,
+        planName,
+        storeName,
+        payerName,
+        issuedOn,
+      };
+      if (amountMinor < 0) return { ...line, entry: "Reversal", by: reverser, note: payment.message };
+      return {
+        ...line,
+        entry: payment.reversedAt ? "Receipt (cancelled)" : "Receipt",
+        by: confirmer ?? (payment.confirmedVia === "webhook" ? "Bank notification" : "Test provider"),
+        note: payment.note,
+      };
+    },
+  );
 }
 
 async function unmatchedLines(ctx: Context, year: number) {
@@ -108,15 +129,18 @@ async function unmatchedLines(ctx: Context, year: number) {
 
 export async function readTakings(ctx: Context, admin: Actor, year = currentYear(ctx)): Promise<Takings> {
   requireAdmin(admin);
-  const lines = await bookLines(ctx, year);
+  const totals = await ctx.db
+    .select({
+      month: sql<string>`date_trunc('month', day::timestamp)::date`,
+      receivedMinor: sql<number>`sum(greatest(0, booked))`,
+      reversedMinor: sql<number>`sum(greatest(0, -booked))`,
+    })
+    .from(entriesOf(ctx, year))
+    .groupBy(sql`1`);
+  const firstMonth = startOfYear(ctx, year);
   const months = Array.from({ length: 12 }, (_, index) => {
-    const month = dateOf(startOfYear(ctx, year).plus({ months: index }));
-    const amounts = lines.filter(({ date }) => date.startsWith(month.slice(0, 7))).map((line) => line.amountMinor);
-    return {
-      month,
-      receivedMinor: amounts.reduce((sum, amount) => sum + Math.max(0, amount), 0),
-      reversedMinor: amounts.reduce((sum, amount) => sum + Math.max(0, -amount), 0),
-    };
+    const month = dateOf(firstMonth.plus({ months: index }));
+    return totals.find((total) => total.month === month) ?? { month, receivedMinor: 0, reversedMinor: 0 };
   });
   const { firstPaidOn } = found(await ctx.db.select({ firstPaidOn: min(payments.paidOn) }).from(payments));
   const firstYear = firstPaidOn ? financialYearOf(DateTime.fromISO(firstPaidOn)) : currentYear(ctx);

@@ -1,6 +1,8 @@
-import { and, desc, eq, gt, inArray, not, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, not, sql, type SQL } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
+import type { Db } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import { payments, storeTerms } from "../../db/schema/payments.schema";
 import { products } from "../../db/schema/products.schema";
 import { storePlans, stores } from "../../db/schema/stores.schema";
@@ -12,25 +14,25 @@ type StoreRow = typeof stores.$inferSelect;
 
 const boughtPlan = { planName: payments.planName, maxProducts: payments.maxProducts };
 
-const selectTerms = (ctx: Context) =>
-  ctx.db
+const selectTerms = (db: Db, ...conditions: SQL[]) =>
+  db
     .select({ ...boughtPlan, paymentId: payments.id, startsAt: storeTerms.startsAt, endsAt: storeTerms.endsAt })
     .from(storeTerms)
-    .innerJoin(payments, eq(payments.id, storeTerms.paymentId));
+    .innerJoin(payments, eq(payments.id, storeTerms.paymentId))
+    .where(and(eq(storeTerms.storeId, sql.placeholder("storeId")), ...conditions));
+
+const isUnspent = sql`${storeTerms.endsAt} > ${sql.placeholder("now")}`;
+const termsAhead = prepared((db) => selectTerms(db, isUnspent).orderBy(storeTerms.endsAt));
+const termsByForce = prepared((db) =>
+  selectTerms(db).orderBy(sql`case when ${isUnspent} then ${storeTerms.endsAt} end`, desc(storeTerms.endsAt)),
+);
 
 /** The running term and those that follow it. */
-export const unspentTerms = (ctx: Context, storeId: string, now: Date) =>
-  selectTerms(ctx)
-    .where(and(eq(storeTerms.storeId, storeId), gt(storeTerms.endsAt, now)))
-    .orderBy(storeTerms.endsAt);
+export const unspentTerms = (ctx: Context, storeId: string, now: Date) => termsAhead(ctx.db).execute({ storeId, now });
 
 /** The running term's plan; after expiry, the last term's; before any, the one being paid for or chosen. */
 export async function planInForce(ctx: Context, store: Pick<StoreRow, "id" | "planId">) {
-  const now = ctx.clock.now();
-  const [term] = await selectTerms(ctx)
-    .where(eq(storeTerms.storeId, store.id))
-    .orderBy(sql`case when ${storeTerms.endsAt} > ${now} then ${storeTerms.endsAt} end`, desc(storeTerms.endsAt))
-    .limit(1);
+  const [term] = await termsByForce(ctx.db).execute({ storeId: store.id, now: ctx.clock.now() });
   if (term) return { planName: term.planName, maxProducts: term.maxProducts };
   return found(
     await ctx.db

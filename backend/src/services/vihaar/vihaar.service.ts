@@ -8,7 +8,7 @@ import type { Context } from "../../context";
 import { readCursor, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
 import { whenViolates } from "../../db/errors";
-import { prepared } from "../../db/prepared";
+import { preparedPage } from "../../db/prepared";
 import { notificationSettings } from "../../db/schema/push.schema";
 import { vihaarEntries, vihaarFollows } from "../../db/schema/vihaar.schema";
 import type { Actor } from "../actor";
@@ -28,19 +28,18 @@ const present = ({ seq, updatedAt, ...entry }: Row): VihaarEntry => ({ ...entry,
 const END_OF_TIME = Date.UTC(3000);
 const position = z.tuple([z.int().min(0).max(END_OF_TIME), z.int()]);
 
-const page = prepared((db) =>
+const page = preparedPage((db) =>
   selectEntries(db, sql.placeholder("memberId"))
     .where(
       sql`(${vihaarEntries.updatedAt}, ${vihaarEntries.seq}) < (${sql.placeholder("at")}, ${sql.placeholder("seq")})`,
     )
-    .orderBy(desc(vihaarEntries.updatedAt), desc(vihaarEntries.seq))
-    .limit(sql.placeholder("rows")),
+    .orderBy(desc(vihaarEntries.updatedAt), desc(vihaarEntries.seq)),
 );
 
 export async function listVihaar(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
   const [time, seq] = readCursor(cursor, position) ?? [END_OF_TIME, 0];
   const at = new Date(time).toISOString();
-  const rows = await page(ctx.db).execute({ memberId: actor.id, at, seq, rows: limit + 1 });
+  const rows = await page(ctx.db, limit).execute({ memberId: actor.id, at, seq });
   return toPage(rows, limit, (row) => [row.updatedAt.getTime(), row.seq], present);
 }
 

@@ -1,8 +1,7 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { problem } from "@hub/contract/problems";
-import { MAX_SHEET_BYTES, SHEET_COLUMNS, SHEET_HEADINGS, type SheetCells } from "@hub/contract/product-sheets";
+import { MAX_SHEET_BYTES } from "@hub/contract/product-sheets";
 import { CsvError, parse } from "csv-parse/sync";
-import { stringify } from "csv-stringify/sync";
 import { chardet } from "jschardet";
 import { HEADING_SEARCH_ROWS, isHeadingRow } from "./headings";
 import { MAX_SHEET_LINES, notASheet, tooManyRows, unreadableSheet } from "./sheet";
@@ -14,11 +13,6 @@ const WITHOUT_BYTE_ORDER_MARK = {
 };
 const SEPARATORS = [",", ";", "\t", "|"];
 const UP_TO_LAST_FILLED_ROW = /^[^]*[^\s,;].*/;
-
-/** What Excel would run as a formula or round as a long number, and anything that already looks guarded. */
-const NEEDS_GUARD = /^'*(?:[=+\-@＝＋－＠]|\d{12,}$)/;
-const guard = (cell: string) => (NEEDS_GUARD.test(cell) ? `'${cell}` : cell);
-export const unguard = (cell: string) => (cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell);
 
 export function readCsv(bytes: Buffer): { grid: string[][]; separator: string } {
   const text = legacyHookDecode(bytes, chardet.detect(bytes, WITHOUT_BYTE_ORDER_MARK).encoding ?? undefined);
@@ -45,14 +39,3 @@ export function readCsv(bytes: Buffer): { grid: string[][]; separator: string } 
     throw unreadableSheet(row, { problem: problem("sheetOpenQuote", row) });
   }
 }
-
-/** With a byte-order mark, without which Excel garbles Hindi and Gujarati. */
-export const writeCsv = (rows: SheetCells[]) =>
-  stringify(rows, {
-    bom: true,
-    header: true,
-    columns: SHEET_COLUMNS.map((key) => ({ key, header: SHEET_HEADINGS[key] })),
-    record_delimiter: "windows",
-    quoted_match: /[\n;\t]/,
-    cast: { string: guard },
-  });

@@ -1,9 +1,10 @@
 import { problem } from "@hub/contract/problems";
 import { MAX_SHEET_ROWS, type SheetCells, type SheetColumn } from "@hub/contract/product-sheets";
-import { readCsv, unguard } from "./csv";
+import { readCsv } from "./csv";
 import { columnOf, headingIndexOf } from "./headings";
 import { tooManyRows, unreadableSheet, type Sheet, type SheetRow } from "./sheet";
 import { isWorkbook, readWorkbook } from "./workbook";
+import { unguard } from "./write-csv";
 
 const PRICE_COLUMNS = ["price", "mrp"] as const;
 const PAISE_AFTER_COMMA = /^(\D*)(\d{1,3}(?:[. \u00a0\u202f]\d{3})+|\d+),(\d{1,2})(\D*)$/;

@@ -1,51 +1,14 @@
-import type { PointsMonth } from "@hub/contract/points-reports";
 import { stringify } from "csv-stringify/sync";
-import { eq, sql, type AnyColumn, type SQL } from "drizzle-orm";
+import { eq, sql, type AnyColumn } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../../context";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
 import { members, membershipCards } from "../../db/schema/members.schema";
-import { pointEntries } from "../../db/schema/points.schema";
 import { stores } from "../../db/schema/stores.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
-import { dateOf, localTime, today } from "../calendar";
+import { today } from "../calendar";
 import { isUsableOn, statusOn } from "./redemption-rows";
-
-const MONTHS_SHOWN = 12;
-
-const { reason, delta, createdAt } = pointEntries;
-const pointsWhere = (condition: SQL) => sql<number>`coalesce(sum(abs(${delta})) filter (where ${condition}), 0)`;
-
-export async function readPointsByMonth(ctx: Context, actor: Actor): Promise<{ months: PointsMonth[] }> {
-  requireAdmin(actor);
-  const thisMonth = localTime(ctx).startOf("month");
-  const starts = Array.from({ length: MONTHS_SHOWN }, (_, index) =>
-    thisMonth.plus({ months: index + 1 - MONTHS_SHOWN }),
-  );
-  const boundaries = sql.param(starts.map((start) => start.toISO()));
-  const totals = await ctx.db
-    .select({
-      position: sql<number>`width_bucket(${createdAt}, ${boundaries}::timestamptz[])`,
-      issued: pointsWhere(sql`${delta} > 0 and ${reason} <> 'refund'`),
-      redeemed: pointsWhere(eq(reason, "redeem")),
-      refunded: pointsWhere(eq(reason, "refund")),
-      removed: pointsWhere(sql`${delta} < 0 and ${reason} <> 'redeem'`),
-    })
-    .from(pointEntries)
-    .groupBy(sql`1`);
-
-  const months = starts.map((start, index) => {
-    const {
-      issued = 0,
-      redeemed = 0,
-      refunded = 0,
-      removed = 0,
-    } = totals.find(({ position }) => position === index + 1) ?? {};
-    return { month: dateOf(start), issued, redeemed, refunded, removed };
-  });
-  return { months };
-}
 
 export async function exportRedemptions(ctx: Context, actor: Actor) {
   requireAdmin(actor);
