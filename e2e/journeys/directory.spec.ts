@@ -2,6 +2,7 @@ import { ok } from "../../backend/tests/support/api";
 import { PDF, STHANAK, submitListing, VIHAAR } from "../../backend/tests/support/directory";
 import {
   addPhotos,
+  answer,
   choose,
   expect,
   field,
@@ -44,7 +45,7 @@ test("a rejected listing shows the admin's reason, and is mended and resubmitted
   const desk = await openApp(admin, `admin/professionals/${id}`);
   await press(desk, "Reject");
   await fill(desk, { Reason: "The number is not the certificate's" });
-  await desk.getByRole("dialog").getByRole("button", { name: "Reject" }).click();
+  await answer(desk, "Reject");
   await expect(shown(desk, "Listing rejected")).toBeVisible();
 
   const page = await openApp(doctor, "my-listing");
@@ -174,7 +175,7 @@ test("an admin adds, edits and deletes a text, and adds and edits a quote", asyn
     expect.objectContaining({ title: "Morning reading", body: "First line\nSecond line", source: "Our Sthanak" }),
   );
   await press(desk, "Delete");
-  await desk.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await answer(desk, "Delete");
   await expect(desk.getByRole("button", { name: "Add a text" })).toBeVisible();
   await expect(desk.getByText("Morning reading")).toHaveCount(0);
 

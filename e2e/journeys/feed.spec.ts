@@ -1,11 +1,10 @@
 import { photo } from "../../backend/tests/support/api";
 import { allItems, publish, report } from "../../backend/tests/support/feed";
-import { addPhotos, expect, field, fill, openTab, pickFiles, press, shown, test } from "../support/fixtures";
+import { addPhotos, answer, expect, field, fill, openTab, pickFiles, press, shown, test } from "../support/fixtures";
 
 const BODY = "What would you like to share?";
 
 const pressExactly = (scope, name) => scope.getByRole("button", { name, exact: true }).first().click();
-const answer = (page, name) => pressExactly(page.getByRole("dialog"), name);
 const bylines = (page) => page.getByRole("button", { name: /^Options for the post/ });
 
 async function writePost(page, body) {

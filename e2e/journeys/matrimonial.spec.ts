@@ -1,8 +1,6 @@
 import { ok } from "../../backend/tests/support/api";
 import { candidate } from "../../backend/tests/support/matrimonial";
-import { addPhotos, choose, expect, fill, fillDate, openTab, press, shown, test } from "../support/fixtures";
-
-const answer = (page, name) => page.getByRole("dialog").getByRole("button", { name }).click();
+import { addPhotos, answer, choose, expect, fill, fillDate, openTab, press, shown, test } from "../support/fixtures";
 
 test("acceptance check 8: both phones show after an accepted interest, and not before", async ({ hub, openApp }) => {
   const admin = await hub.admin();

@@ -1,8 +1,6 @@
 import { ok } from "../../backend/tests/support/api";
 import { allItems, commentOn, feedHas, publish, report } from "../../backend/tests/support/feed";
-import { expect, fill, press, shown, test } from "../support/fixtures";
-
-const answer = (page, name) => page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+import { answer, expect, fill, press, shown, test } from "../support/fixtures";
 
 test("an admin suspends and restores an author, then removes the post and its points", async ({ hub, openApp }) => {
   const [author, reader] = [await hub.join({ name: "Loud Member" }), await hub.join()];

@@ -47,6 +47,7 @@ export const test = base.extend({
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 export const press = (page, name) => page.getByRole("button", { name }).first().click();
+export const answer = (page, name) => page.getByRole("dialog").getByRole("button", { name }).click();
 export const choose = (page, name) => page.getByRole("radio", { name }).first().click();
 export const openTab = (page, name) => page.getByTestId(`tab-${name}`).click();
 export const field = (page, name) => page.getByRole("textbox", { name, exact: true });
