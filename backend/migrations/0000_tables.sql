@@ -604,6 +604,7 @@ CREATE INDEX "content_items_sort_seq_index" ON "content_items" USING btree ("sor
 CREATE INDEX "favourite_quotes_quote_id_index" ON "favourite_quotes" USING btree ("quote_id");--> statement-breakpoint
 CREATE INDEX "professionals_status_seq_index" ON "professionals" USING btree ("status","seq");--> statement-breakpoint
 CREATE INDEX "professionals_by_profession" ON "professionals" USING btree ("status",lower("profession"),"seq");--> statement-breakpoint
+CREATE INDEX "professionals_by_both" ON "professionals" USING btree ("status",lower("profession"),lower("city"),"seq");--> statement-breakpoint
 CREATE INDEX "professionals_by_city" ON "professionals" USING btree ("status",lower("city"),"seq");--> statement-breakpoint
 CREATE INDEX "comments_post_id_seq_index" ON "comments" USING btree ("post_id","seq");--> statement-breakpoint
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
@@ -645,7 +646,7 @@ CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> 
 CREATE INDEX "stores_next_term_at_index" ON "stores" USING btree ("next_term_at");--> statement-breakpoint
 CREATE INDEX "stores_expires_at_index" ON "stores" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "stores_by_city" ON "stores" USING btree (lower("city"),"seq");--> statement-breakpoint
-CREATE INDEX "stores_by_category" ON "stores" USING btree (lower("category"),"seq");--> statement-breakpoint
+CREATE INDEX "stores_by_category" ON "stores" USING btree ("category","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "audit_notes_about_member_id_index" ON "audit_notes" USING btree ("about_member_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

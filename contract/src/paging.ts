@@ -1,12 +1,9 @@
 import { z } from "zod";
 import "./problems";
 
-export const DEFAULT_PAGE_SIZE = 20;
-export const MAX_PAGE_SIZE = 100;
-
 export const pageQuery = z.object({
   cursor: z.string().max(400).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  limit: z.coerce.number<number>().int().min(1).max(100).default(20),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 

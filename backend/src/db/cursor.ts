@@ -1,7 +1,9 @@
 import type { Page } from "@hub/contract/paging";
 import { problem } from "@hub/contract/problems";
+import { lt, type Column } from "drizzle-orm";
 import { z } from "zod";
 import { invalidFields } from "../api-error";
+import { given } from "./prepared";
 
 /** The position that a cursor holds, or undefined for the first page. */
 export function readCursor<Position>(cursor: string | undefined, position: z.ZodType<Position>): Position | undefined {
@@ -16,10 +18,13 @@ export function readCursor<Position>(cursor: string | undefined, position: z.Zod
 /** For lists ordered by `seq` descending: every row of the page has a smaller one than this. */
 export const seqBefore = (cursor: string | undefined) => readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
 
+/** For a prepared list's rows past the cursor. Its value is `before`. */
+export const isBefore = (seq: Column) => lt(seq, given("before", "bigint"));
+
 /** For lists ordered by `seq` ascending. */
 export const seqAfter = (cursor: string | undefined) => readCursor(cursor, z.int()) ?? 0;
 
-/** Rows past `limit` only tell that there is a next page. */
+/** Takes `limit + 1` rows; the extra one only tells that there is a next page. */
 export function toPage<Row, Item>(
   rows: Row[],
   limit: number,

@@ -1,4 +1,3 @@
-import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from "@hub/contract/paging";
 import { sql, type Placeholder, type SQL } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import type { Db } from "./database";
@@ -7,8 +6,12 @@ interface Preparable<Statement> {
   prepare(name: string): Statement;
 }
 
-interface Limitable<Statement> {
-  limit(rows: Placeholder): Preparable<Statement>;
+interface Executable<Row> {
+  execute(values: Record<string, unknown>): Promise<Row[]>;
+}
+
+interface Limitable<Row> {
+  limit(rows: Placeholder): Preparable<Executable<Row>>;
 }
 
 let statementCount = 0;
@@ -34,30 +37,37 @@ export const placeholders = <Name extends string>(...names: Name[]) =>
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
-/** The same for a statement that the query builder cannot write and that returns nothing. */
-export const preparedSql = (statement: SQL) =>
-  prepared((db) => ({
-    prepare: (name) => db._.session.prepareQuery(dialect.sqlToQuery(statement), undefined, name, false),
-  }));
+/** A statement that the query builder cannot write. Its rows come as the driver gives them. */
+export function plainSql<Row>(db: Db, statement: SQL): Preparable<Executable<Row>> & Limitable<Row> {
+  return {
+    limit: (rows) => plainSql(db, sql`${statement} limit ${rows}`),
+    prepare(name) {
+      const query = db._.session.prepareQuery(dialect.sqlToQuery(statement), undefined, name, false);
+      return { execute: async (values) => ((await query.execute(values)) as { rows: Row[] }).rows };
+    },
+  };
+}
+
+export const preparedSql = (statement: SQL) => prepared((db) => plainSql(db, statement));
 
 /**
- * A list's statement, which reads more than `limit` rows for `toPage`. The count is written into the text, because
- * PostgreSQL plans each call afresh when it is a parameter.
+ * A list's statement, which reads `limit + 1` rows for `toPage`. With the limit hidden, the planner keeps one plan, and
+ * prefers walking an index in order to sorting all that matches.
  */
-export function preparedPage<Statement>(build: (db: Db) => Limitable<Statement>) {
-  // Drizzle sends a number as a parameter, and embeds any other object as it is.
-  const literal = (count: number) => sql.raw(String(count)) as unknown as Placeholder;
-  const reading = (rows: number) => prepared((db) => build(db).limit(literal(rows + 1)));
-  const [short, long] = [reading(DEFAULT_PAGE_SIZE), reading(MAX_PAGE_SIZE)];
-  return (db: Db, limit: number) => (limit <= DEFAULT_PAGE_SIZE ? short : long)(db);
+export function preparedPage<Row>(build: (db: Db) => Limitable<Row>) {
+  // Drizzle embeds any object here, though its types name only placeholders.
+  const statement = prepared((db) => build(db).limit(given("rows", "int") as unknown as Placeholder));
+  return (db: Db, limit: number): Executable<Row> => ({
+    execute: (values) => statement(db).execute({ ...values, rows: limit + 1 }),
+  });
 }
 
 /** A `preparedPage` for each set of filters that have a value, so that each keeps the plan for its own index. */
-export function filteredPages<Name extends string, Statement>(
+export function filteredPages<Name extends string, Row>(
   filters: Record<Name, SQL>,
-  build: (db: Db, conditions: SQL[]) => Limitable<Statement>,
+  build: (db: Db, conditions: SQL[]) => Limitable<Row>,
 ) {
-  const pages = new Map<string, (db: Db, limit: number) => Statement>();
+  const pages = new Map<string, (db: Db, limit: number) => Executable<Row>>();
   return (db: Db, values: Partial<Record<NoInfer<Name>, unknown>> & { limit: number }) => {
     const used = (Object.keys(filters) as Name[]).filter((name) => values[name]);
     const page =

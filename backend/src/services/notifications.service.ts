@@ -1,9 +1,9 @@
 import type { EventData } from "@hub/contract/notifications";
 import type { PageQuery } from "@hub/contract/paging";
-import { and, count, desc, eq, lt, lte, not, sql } from "drizzle-orm";
+import { and, count, desc, eq, lte, not, sql } from "drizzle-orm";
 import { found } from "../api-error";
 import type { Context } from "../context";
-import { seqBefore, toPage } from "../db/cursor";
+import { isBefore, seqBefore, toPage } from "../db/cursor";
 import { prepared, preparedPage } from "../db/prepared";
 import { members } from "../db/schema/members.schema";
 import { notifications } from "../db/schema/system.schema";
@@ -48,7 +48,7 @@ const inboxPage = preparedPage((db) =>
   db
     .select()
     .from(notifications)
-    .where(and(isOwn, lt(notifications.seq, sql.placeholder("before"))))
+    .where(and(isOwn, isBefore(notifications.seq)))
     .orderBy(desc(notifications.seq)),
 );
 const unreadCount = prepared((db) =>

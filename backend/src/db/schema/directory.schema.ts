@@ -29,6 +29,12 @@ export const professionals = pgTable(
   (table) => [
     index().on(table.status, table.seq),
     index("professionals_by_profession").on(table.status, sql`lower(${table.profession})`, table.seq),
+    index("professionals_by_both").on(
+      table.status,
+      sql`lower(${table.profession})`,
+      sql`lower(${table.city})`,
+      table.seq,
+    ),
     index("professionals_by_city").on(table.status, sql`lower(${table.city})`, table.seq),
     check(
       "professionals_reason_if_rejected",

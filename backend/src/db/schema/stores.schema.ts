@@ -54,6 +54,6 @@ export const stores = pgTable(
     index().on(table.nextTermAt),
     index().on(table.expiresAt),
     index("stores_by_city").on(sql`lower(${table.city})`, table.seq),
-    index("stores_by_category").on(sql`lower(${table.category})`, table.seq),
+    index("stores_by_category").on(table.category, table.seq),
   ],
 );

@@ -1,8 +1,8 @@
 import type { Quote, QuoteInput, QuotesQuery } from "@hub/contract/dharma";
-import { and, desc, eq, getTableColumns, lt, sql, type Placeholder } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql, type Placeholder } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
 import { whenViolates } from "../../db/errors";
 import { preparedPage } from "../../db/prepared";
@@ -29,7 +29,7 @@ const page = preparedPage((db) =>
   selectQuotes(db, sql.placeholder("memberId"))
     .where(
       and(
-        lt(quotes.seq, sql.placeholder("before")),
+        isBefore(quotes.seq),
         matchesIfGiven(quotes.language, "language"),
         sql`(${favourite} or not ${sql.placeholder("favourites")})`,
       ),

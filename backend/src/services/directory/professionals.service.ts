@@ -1,8 +1,8 @@
 import type { Professional, ProfessionalsQuery } from "@hub/contract/professionals";
-import { and, count, desc, eq, lt, sql, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, sql, type SQL } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
 import { filteredPages, prepared } from "../../db/prepared";
 import { professionals } from "../../db/schema/directory.schema";
@@ -50,7 +50,7 @@ const FILTERS = {
 };
 
 const pageWhere = filteredPages(FILTERS, (db, filters) =>
-  selectVerified(db, lt(professionals.seq, sql.placeholder("before")), ...filters).orderBy(desc(professionals.seq)),
+  selectVerified(db, isBefore(professionals.seq), ...filters).orderBy(desc(professionals.seq)),
 );
 
 export async function listProfessionals(ctx: Context, query: ProfessionalsQuery) {

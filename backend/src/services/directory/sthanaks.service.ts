@@ -1,10 +1,10 @@
 import type { PageQuery } from "@hub/contract/paging";
 import { problem } from "@hub/contract/problems";
 import type { Sthanak, SthanakInput } from "@hub/contract/sthanaks";
-import { desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import { desc, eq, getTableColumns } from "drizzle-orm";
 import { found, invalidFields } from "../../api-error";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import { whenViolates } from "../../db/errors";
 import { preparedPage } from "../../db/prepared";
 import { sthanaks } from "../../db/schema/directory.schema";
@@ -14,11 +14,7 @@ import { asEditor, recordRemover } from "../edited-records";
 const { seq, ...columns } = getTableColumns(sthanaks);
 
 const page = preparedPage((db) =>
-  db
-    .select({ seq, sthanak: columns })
-    .from(sthanaks)
-    .where(lt(seq, sql.placeholder("before")))
-    .orderBy(desc(seq)),
+  db.select({ seq, sthanak: columns }).from(sthanaks).where(isBefore(seq)).orderBy(desc(seq)),
 );
 
 export async function listSthanaks(ctx: Context, { cursor, limit }: PageQuery) {

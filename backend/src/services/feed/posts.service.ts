@@ -1,9 +1,9 @@
 import type { Post, PostInput, PostLikes } from "@hub/contract/feed";
 import type { PageQuery } from "@hub/contract/paging";
-import { and, desc, eq, lt, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, between, desc, eq, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
 import { placeholders, prepared, preparedPage } from "../../db/prepared";
 import { likes, posts } from "../../db/schema/feed.schema";
@@ -21,6 +21,9 @@ export const postIsShownTo = (viewerId: string | SQLWrapper) =>
 
 const viewer = sql.placeholder("viewerId");
 
+/** As a range, which the planner cannot hash: it would read every member for each page of a long feed. */
+const authorOfPost = between(members.id, posts.authorId, posts.authorId);
+
 const shownPosts = (db: Db, condition: SQL) =>
   db
     .select({
@@ -32,16 +35,14 @@ const shownPosts = (db: Db, condition: SQL) =>
       commentCount: posts.commentCount,
       createdAt: posts.createdAt,
       author: authorColumns(members),
-      liked: sql<boolean>`${likes.postId} is not null`,
+      liked: sql<boolean>`exists (select from ${likes}
+        where ${likes.postId} = ${posts.id} and ${likes.memberId} = ${viewer} offset 0)`,
     })
     .from(posts)
-    .innerJoin(members, eq(members.id, posts.authorId))
-    .leftJoin(likes, and(eq(likes.postId, posts.id), eq(likes.memberId, viewer)))
+    .innerJoin(members, authorOfPost)
     .where(and(condition, postIsShownTo(viewer)));
 
-const feedPage = preparedPage((db) =>
-  shownPosts(db, lt(posts.seq, sql.placeholder("before"))).orderBy(desc(posts.seq)),
-);
+const feedPage = preparedPage((db) => shownPosts(db, isBefore(posts.seq)).orderBy(desc(posts.seq)));
 
 const postById = prepared((db) => shownPosts(db, eq(posts.id, sql.placeholder("postId"))));
 

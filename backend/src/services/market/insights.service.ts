@@ -13,13 +13,13 @@ import { storeIsPublic } from "../stores/store-visibility";
 
 const TOP_PRODUCTS = 5;
 
-const visit = placeholders("storeId", "productId", "visitorId", "day", "views", "contacts", "now");
+const visit = placeholders("storeId", "productId", "visitorId", "day", "views", "contacts");
 
 const addVisit = preparedSql(sql`
   insert into ${storeVisits} (store_id, day, subject_id, views, contacts)
   select id, ${visit.day}, coalesce(${visit.productId}, id), ${visit.views}, ${visit.contacts}
   from ${stores}
-  where id = ${visit.storeId} and owner_id <> ${visit.visitorId} and ${storeIsPublic(visit.now)}
+  where id = ${visit.storeId} and owner_id <> ${visit.visitorId} and ${storeIsPublic()}
     and (${visit.productId}::uuid is null or exists (select from ${products}
       where ${products.id} = ${visit.productId} and ${products.storeId} = ${stores.id} and not ${products.hidden} offset 0))
   on conflict (store_id, day, subject_id) do update

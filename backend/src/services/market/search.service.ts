@@ -50,7 +50,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
       .join("|");
   const remaining = ranges.map((range, step) => ({ ...range, step })).filter(({ step }) => step >= afterStep);
 
-  const hits = await readMatches(ctx.db, query.limit).execute({
+  const hits = await readMatches(ctx.db, query).execute({
     ...pagingValues(ctx, query, after),
     steps: remaining.map(({ step }) => step),
     firsts: remaining.map(({ first }) => first),
@@ -67,7 +67,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
 export async function searchMarket(ctx: Context, query: MarketQuery): Promise<Page<MarketProduct>> {
   const after = readCursor(query.cursor, position);
   if (query.q === "") {
-    const hits = await readNewest(ctx.db, query.limit).execute(pagingValues(ctx, query, after ?? startOf(false)));
+    const hits = await readNewest(ctx.db, query).execute(pagingValues(ctx, query, after ?? startOf(false)));
     return toPage(hits, query.limit, ({ age }) => [false, 0, "", age], present);
   }
 

@@ -1,8 +1,8 @@
 import { OLDEST_AGE, type ProfileFilters } from "@hub/contract/matrimonial";
-import { and, desc, gt, lt, lte, sql, type SQLWrapper } from "drizzle-orm";
+import { and, desc, sql, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
-import { filteredPages } from "../../db/prepared";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
+import { filteredPages, given } from "../../db/prepared";
 import { matriProfiles } from "../../db/schema/matrimonial.schema";
 import type { Actor } from "../actor";
 import { today } from "../calendar";
@@ -12,20 +12,17 @@ import { bornBy, profilesWithInterest, requireViewer, viewerMaySee, visibleProfi
 /** Each word gets a space before it and loses its dots: "bcom" finds "B.Com", and "CA" does not find "BCA". */
 const asWords = (text: SQLWrapper) => sql`' ' || translate(lower(${text}), ',/()-.', '     ')`;
 
-const inCity = sql`lower(${matriProfiles.city}) = lower(${sql.placeholder("city")})`;
+/** Written so that the planner expects most rows to pass, and walks an index in order. */
+const fitsWishes = sql`(
+  ${matriProfiles.dob} <= ${given("bornBy", "date")} and ${matriProfiles.dob} > ${given("bornAfter", "date")}
+  and strpos(${asWords(matriProfiles.education)}, ${asWords(given("education", "text"))}) > 0
+) is distinct from false`;
+
+const inCity = sql`lower(${matriProfiles.city}) = lower(${given("city", "text")})`;
 
 const profilesWhere = filteredPages({ city: inCity }, (db, filters) =>
   profilesWithInterest(db)
-    .where(
-      and(
-        viewerMaySee,
-        ...filters,
-        lte(matriProfiles.dob, sql.placeholder("bornBy")),
-        gt(matriProfiles.dob, sql.placeholder("bornAfter")),
-        sql`strpos(${asWords(matriProfiles.education)}, ${asWords(sql.placeholder("education"))}) > 0`,
-        lt(matriProfiles.seq, sql.placeholder("before")),
-      ),
-    )
+    .where(and(viewerMaySee, ...filters, fitsWishes, isBefore(matriProfiles.seq)))
     .orderBy(desc(matriProfiles.seq)),
 );
 

@@ -1,8 +1,8 @@
 import { INTERESTS_PER_DAY, type Interest, type InterestFilters } from "@hub/contract/matrimonial";
-import { and, desc, eq, gte, inArray, lt, or, sql } from "drizzle-orm";
+import { and, desc, eq, gte, inArray, or, sql } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import { preparedPage } from "../../db/prepared";
 import { matriInterests, matriProfiles } from "../../db/schema/matrimonial.schema";
 import { members } from "../../db/schema/members.schema";
@@ -40,7 +40,7 @@ const interestsPage = preparedPage((db) =>
           eq(matriInterests.fromProfileId, sql.placeholder("sentBy")),
           eq(matriInterests.toProfileId, sql.placeholder("receivedBy")),
         ),
-        lt(matriInterests.seq, sql.placeholder("before")),
+        isBefore(matriInterests.seq),
         viewerMaySee,
       ),
     )

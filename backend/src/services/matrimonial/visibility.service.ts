@@ -3,7 +3,7 @@ import { and, eq, lte, not, sql } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
-import { prepared } from "../../db/prepared";
+import { given, prepared } from "../../db/prepared";
 import { matriInterests, matriProfiles } from "../../db/schema/matrimonial.schema";
 import { members } from "../../db/schema/members.schema";
 import { requireAdult, type Actor } from "../actor";
@@ -20,9 +20,9 @@ const isApproved = and(sql`${matriProfiles.review} = 'approved'`, not(matriProfi
 /** The one rule for lists, a profile opened by id, interests, blocks and reports. Takes a `Viewer`. */
 export const viewerMaySee = and(
   isApproved,
-  eq(matriProfiles.gender, sql.placeholder("seeks")),
-  lte(matriProfiles.dob, sql.placeholder("adultBy")),
-  lte(members.dob, sql.placeholder("adultBy")),
+  eq(matriProfiles.gender, given("seeks", "text")),
+  lte(matriProfiles.dob, given("adultBy", "date")),
+  lte(members.dob, given("adultBy", "date")),
   memberIsPresent,
   notBlocked(viewerId, matriProfiles.memberId),
 );

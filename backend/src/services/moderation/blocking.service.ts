@@ -1,10 +1,10 @@
 import type { Block, BlockInput } from "@hub/contract/moderation";
 import type { PageQuery } from "@hub/contract/paging";
 import { problem } from "@hub/contract/problems";
-import { and, desc, eq, isNull, lt, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNull, sql, type SQL } from "drizzle-orm";
 import { found, invalidFields } from "../../api-error";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import type { Db } from "../../db/database";
 import { preparedPage } from "../../db/prepared";
 import { blocks } from "../../db/schema/blocks.schema";
@@ -28,11 +28,7 @@ const selectBlocks = (db: Db, ...conditions: SQL[]) =>
     .where(and(...conditions));
 
 const blocksPage = preparedPage((db) =>
-  selectBlocks(
-    db,
-    eq(blocks.blockerId, sql.placeholder("blockerId")),
-    lt(blocks.seq, sql.placeholder("before")),
-  ).orderBy(desc(blocks.seq)),
+  selectBlocks(db, eq(blocks.blockerId, sql.placeholder("blockerId")), isBefore(blocks.seq)).orderBy(desc(blocks.seq)),
 );
 
 const presentBlock = (row: Awaited<ReturnType<typeof selectBlocks>>[number]): Block => ({

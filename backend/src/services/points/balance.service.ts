@@ -1,9 +1,9 @@
 import type { PageQuery } from "@hub/contract/paging";
 import { AWARDS, type AwardReason, type TodaysAwards } from "@hub/contract/points";
-import { and, desc, eq, gte, lt, sql } from "drizzle-orm";
+import { and, desc, eq, gte, sql } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import { prepared, preparedPage } from "../../db/prepared";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
 import { members } from "../../db/schema/members.schema";
@@ -37,7 +37,7 @@ const entriesBefore = preparedPage((db) =>
     })
     .from(pointEntries)
     .innerJoin(members, eq(members.id, pointEntries.memberId))
-    .where(and(eq(pointEntries.memberId, sql.placeholder("memberId")), lt(pointEntries.seq, sql.placeholder("before"))))
+    .where(and(eq(pointEntries.memberId, sql.placeholder("memberId")), isBefore(pointEntries.seq)))
     .orderBy(desc(pointEntries.seq)),
 );
 

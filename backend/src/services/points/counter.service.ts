@@ -6,6 +6,7 @@ import { z } from "zod";
 import { found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
 import { readCursor, toPage } from "../../db/cursor";
+import { filteredPages, given } from "../../db/prepared";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
 import { stores } from "../../db/schema/stores.schema";
 import type { Actor } from "../actor";
@@ -71,12 +72,16 @@ export async function readCounterStanding(ctx: Context, actor: Actor) {
 
 const momentAndSeq = z.tuple([chosenInstant.transform((at) => new Date(at)), z.int()]);
 
+const isEarlier = sql`(${redemptions.settledAt}, ${redemptions.seq}) < (${given("at", "timestamptz")}, ${given("seq", "bigint")})`;
+
+const honouredPage = filteredPages({ at: isEarlier }, (db, filters) =>
+  redemptionRowsWithHolder(db, sql.placeholder("day"))
+    .where(and(eq(redemptions.usedBy, given("memberId", "uuid")), ...filters))
+    .orderBy(desc(redemptions.settledAt), desc(redemptions.seq)),
+);
+
 export async function listHonouredCodes(ctx: Context, actor: Actor, { cursor, limit }: PageQuery) {
-  const last = readCursor(cursor, momentAndSeq);
-  const earlier = last && sql`(${redemptions.settledAt}, ${redemptions.seq}) < (${last[0]}, ${last[1]})`;
-  const rows = await redemptionRowsWithHolder(ctx.db, today(ctx))
-    .where(and(eq(redemptions.usedBy, actor.id), earlier))
-    .orderBy(desc(redemptions.settledAt), desc(redemptions.seq))
-    .limit(limit + 1);
+  const [at, seq] = readCursor(cursor, momentAndSeq) ?? [];
+  const rows = await honouredPage(ctx.db, { at, limit }).execute({ at, seq, memberId: actor.id, day: today(ctx) });
   return toPage(rows, limit, (row) => [row.settledAt, row.seq], presentAtCounter);
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { CodesQuery, RedeemInput, Redemption } from "@hub/contract/redemptions";
-import { and, desc, eq, gt, isNotNull, isNull, lt, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from "drizzle-orm";
 import { ApiError, found } from "../../api-error";
 import { inTransaction, type Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import { placeholders, prepared, preparedPage } from "../../db/prepared";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
 import type { Actor } from "../actor";
@@ -83,7 +83,7 @@ const codesBefore = preparedPage((db) =>
     .where(
       and(
         eq(redemptions.memberId, sql.placeholder("memberId")),
-        lt(redemptions.seq, sql.placeholder("before")),
+        isBefore(redemptions.seq),
         or(sql`${sql.placeholder("anyStatus")}`, isUsableOn(sql.placeholder("day"))),
       ),
     )

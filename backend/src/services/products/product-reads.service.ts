@@ -1,9 +1,9 @@
 import type { Page } from "@hub/contract/paging";
 import type { Product, ProductDetail, ProductListQuery } from "@hub/contract/products";
-import { and, desc, eq, lt, not, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, not, or, sql, type SQL } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import { filteredPages, given, prepared } from "../../db/prepared";
 import { searchProducts } from "../../db/schema/market.schema";
 import { products } from "../../db/schema/products.schema";
@@ -15,7 +15,7 @@ import { storeIsPublic } from "../stores/store-visibility";
 import { presentProduct } from "./product-view";
 
 const readerOwnsStore = eq(stores.ownerId, sql.placeholder("readerId"));
-const storeIsOpen = storeIsPublic(sql.placeholder("now"));
+const storeIsOpen = storeIsPublic();
 const readerMaySee = or(readerOwnsStore, and(not(products.hidden), storeIsOpen));
 
 const FILTERS = {
@@ -38,7 +38,7 @@ const pageOfProducts = filteredPages(FILTERS, (db, filters) =>
     .where(
       and(
         eq(products.storeId, sql.placeholder("storeId")),
-        lt(products.seq, sql.placeholder("before")),
+        isBefore(products.seq),
         or(and(not(products.hidden), storeFact(storeIsOpen)), storeFact(readerOwnsStore)),
         ...filters,
       ),

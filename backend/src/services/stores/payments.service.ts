@@ -1,9 +1,9 @@
 import type { PageQuery } from "@hub/contract/paging";
-import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import QRCode from "qrcode";
 import { ApiError, found } from "../../api-error";
 import type { Context } from "../../context";
-import { seqBefore, toPage } from "../../db/cursor";
+import { isBefore, seqBefore, toPage } from "../../db/cursor";
 import { preparedPage } from "../../db/prepared";
 import { payments } from "../../db/schema/payments.schema";
 import { stores } from "../../db/schema/stores.schema";
@@ -28,7 +28,7 @@ const historyPage = preparedPage((db) =>
   db
     .select()
     .from(payments)
-    .where(and(eq(payments.storeId, sql.placeholder("storeId")), lt(payments.seq, sql.placeholder("before"))))
+    .where(and(eq(payments.storeId, sql.placeholder("storeId")), isBefore(payments.seq)))
     .orderBy(desc(payments.seq)),
 );
 
