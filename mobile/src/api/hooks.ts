@@ -1,13 +1,13 @@
 import type { Endpoint } from "@hub/contract/endpoint";
 import type { Page } from "@hub/contract/paging";
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useMemo, useRef } from "react";
 import { saveFile } from "../device/save-file";
 import { showToast } from "../store/toast.store";
 import { call, pathOf, type AnyInput, type Input, type Output } from "./client";
 import { describeFailure, isRefusal, replyOf } from "./failure";
 import { randomKey } from "./random-key";
-import { refresh } from "./query-client";
+import { queryClient, refresh } from "./query-client";
 
 interface ReadOptions {
   /** Kept on the device, to show offline. Never for other people's private data. */
@@ -55,19 +55,25 @@ type ItemOf<E extends Endpoint> = Output<E> extends Page<infer Item> ? Item : ne
 /** The first page is small, to show soon. Later ones are larger, since a refetch asks for each in turn. */
 const LATER_PAGE_SIZE = 60;
 
-/** A list paged by cursor. `items` joins the loaded pages. */
-export function usePages<E extends Endpoint>(endpoint: E, input: Input<E>, options: ReadOptions = {}) {
-  const { query } = input as AnyInput;
-  const pages = useInfiniteQuery({
+const pagesOptionsOf = <E extends Endpoint>(endpoint: E, input: Input<E>, options: ReadOptions) =>
+  infiniteQueryOptions({
     queryKey: queryKeyOf(endpoint, input, "pages"),
     async queryFn({ pageParam: cursor }) {
-      const paging = cursor ? { cursor, limit: LATER_PAGE_SIZE } : {};
-      return (await call(endpoint, { ...input, query: { ...query, ...paging } })) as Output<E> & Page<ItemOf<E>>;
+      const query = { ...(input as AnyInput).query, ...(cursor && { cursor, limit: LATER_PAGE_SIZE }) };
+      return (await call(endpoint, { ...input, query })) as Output<E> & Page<ItemOf<E>>;
     },
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
     ...queryOptionsOf(options),
   });
+
+/** Asks for a list's first page before its screen is drawn. */
+export const prefetchPages = <E extends Endpoint>(endpoint: E, input: Input<E>, options: ReadOptions) =>
+  void queryClient.prefetchInfiniteQuery({ ...pagesOptionsOf(endpoint, input, options), pages: 1 });
+
+/** A list paged by cursor. `items` joins the loaded pages. */
+export function usePages<E extends Endpoint>(endpoint: E, input: Input<E>, options: ReadOptions = {}) {
+  const pages = useInfiniteQuery(pagesOptionsOf(endpoint, input, options));
   const items = useMemo(() => pages.data?.pages.flatMap((page): ItemOf<E>[] => page.items), [pages.data]);
   return { ...pages, items };
 }

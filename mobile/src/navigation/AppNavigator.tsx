@@ -1,6 +1,8 @@
+import { postEndpoints } from "@hub/contract/feed";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { lazy, useEffect, useState } from "react";
+import { prefetchPages } from "../api/hooks";
 import { useCommunity } from "../api/members.api";
 import { startCrashReports } from "../crash/reports";
 import { keepUpToDate } from "../device/releases";
@@ -24,9 +26,10 @@ const SignInScreen = lazy(loadSignIn);
 const HomeTabs = lazy(loadHome);
 const ProfileSetupScreen = lazy(() => import("../screens/Auth/ProfileSetupScreen"));
 
-/** The first screen's code comes alongside the language, not after it. A failure shows when the screen is drawn. */
+/** The first screen's code and data come alongside the language. A failure shows when the screen is drawn. */
 async function prepareFirstScreen(): Promise<void> {
   await restoreSession();
+  if (currentSession()?.hasProfile) prefetchPages(postEndpoints.list, {}, { saved: true });
   // The worker downloads all the other screens, which must not slow the first.
   void Promise.allSettled([currentSession() ? loadHome() : loadSignIn()]).then(keepUpToDate);
 }

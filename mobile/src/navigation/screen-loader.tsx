@@ -1,4 +1,12 @@
-import { Component, Suspense, useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from "react";
+import {
+  Component,
+  startTransition,
+  Suspense,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { probeServer } from "../api/client";
 import { Button } from "../components/Button";
@@ -42,10 +50,13 @@ class MissingCodeBoundary extends Component<PropsWithChildren> {
 
 const shownBefore = new Set<string>();
 
-/** React holds a Suspense fallback for at least 300 ms. A deferred render shows as soon as its code is there. */
+/** React holds a Suspense fallback for at least 300 ms. A transition shows as soon as its code is there. */
 function WhenLoaded({ name, children }: PropsWithChildren<{ name: string }>) {
-  const loaded = useDeferredValue(true, shownBefore.has(name));
-  useEffect(() => void (loaded && shownBefore.add(name)), [loaded, name]);
+  const [loaded, setLoaded] = useState(shownBefore.has(name));
+  useEffect(() => {
+    if (loaded) shownBefore.add(name);
+    else startTransition(() => setLoaded(true));
+  }, [loaded, name]);
   return <Suspense fallback={<Loading />}>{loaded ? children : <Loading />}</Suspense>;
 }
 
