@@ -1,5 +1,5 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import axe from "axe-core";
 import { TEXTS } from "./words";
 
 const RAW_TEXTS = [
@@ -81,9 +81,12 @@ function layoutFaults() {
 }
 
 async function accessFaults(page) {
-  // Legacy mode spares a second page for each run, which only frames from other origins need.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
-  return (await axe.analyze()).violations
+  // Loading axe takes several times as long as a run, so a page keeps it.
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ["violations"] })).violations,
+  );
+  return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, help, nodes }) => `axe ${id}: ${help}: ${nodes[0].html.replace(/ (class|style)=".*?"/g, "")}`);
 }

@@ -53,6 +53,16 @@ async function saveShots(page, loaded, file) {
   await page.setViewportSize(viewport);
 }
 
+/** Replaces every open screen, as the browser's back button can. Far quicker than starting the app again. */
+async function followLink(page, loaded, path) {
+  await page.evaluate((path) => {
+    history.replaceState(null, "", `/app/${path}`);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, path);
+  await loaded();
+  expect(await page.getByRole("dialog").count(), "the last screen is left without a question").toBe(0);
+}
+
 export function tour(title, setUp) {
   for (const variant of TOUR === "all" ? Object.keys(VARIANTS) : TOUR.split(",")) {
     const { viewport, language = "en", fontSize = 16 } = VARIANTS[variant];
@@ -72,13 +82,17 @@ export function tour(title, setUp) {
       const browsers = new Map();
       async function visit({ name, member, path, act }) {
         if (!browsers.has(member)) browsers.set(member, await openBrowser(member));
-        const { page, loaded } = browsers.get(member);
-        await page.goto(path);
-        await loaded();
+        const browser = browsers.get(member);
+        const { page, loaded, untouched } = browser;
+        browser.untouched = false;
+        // An act may have left a dialog or edits behind, and a guest's links work only at the start.
+        if (untouched && member) await followLink(page, loaded, path);
+        else await page.goto(path).then(loaded);
         if (act) await act(page, wordsIn(language)).then(loaded);
         const faults = await faultsOf(page);
         const file = `${title}-${name}`.toLowerCase().replace(/\W+/g, "-");
         if (TOUR_SHOTS) await saveShots(page, loaded, join(TOUR_SHOTS, variant, file));
+        browser.untouched = !act;
         return faults;
       }
 
