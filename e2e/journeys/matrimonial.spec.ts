@@ -84,3 +84,11 @@ test("acceptance check 9: age 17 is refused, and an adult's profile goes to an a
   await expect(shown(desk, "No profile is waiting")).toBeVisible();
   await expect(shown(page, "No profiles yet")).toBeVisible();
 });
+
+test("saving a profile leaves an untouched height as it is", async ({ hub, openApp }) => {
+  const member = await candidate(hub, await hub.admin(), { heightCm: 161 });
+  const page = await openApp(member, "matrimonial/edit");
+  await fill(page, { Occupation: "Architect" });
+  await press(page, "Save");
+  await expect.poll(() => ok(member.get("/me/matrimonial"))).toMatchObject({ occupation: "Architect", heightCm: 161 });
+});

@@ -60,7 +60,7 @@ function ProfileEditor({ own }: { own: OwnMatriProfile | null }) {
   const sects = new Set([...SECTS, ...(own ? [own.sect] : [])]);
 
   const save = form.submit(async ({ photoUrls, feet, inches, ...details }) => {
-    const heightCm = inCentimetres(feet, inches ?? 0);
+    const heightCm = inCentimetres(feet, inches ?? 0, own?.heightCm);
     await saveProfile.run({ body: { ...details, heightCm, photoUrls: await uploadPhotos(photoUrls, "matrimonial") } });
     leave();
   });

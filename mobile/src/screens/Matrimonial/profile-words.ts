@@ -17,7 +17,11 @@ export function inFeet(cm: number) {
   return { feet: Math.floor(inches / 12), inches: inches % 12 };
 }
 
-export const inCentimetres = (feet: number, inches: number) => Math.round((feet * 12 + inches) * CM_PER_INCH);
+/** An inch spans several centimetres, so the saved height stands for as long as it reads the same. */
+export function inCentimetres(feet: number, inches: number, savedCm?: number): number {
+  const allInches = feet * 12 + inches;
+  return savedCm && Math.round(savedCm / CM_PER_INCH) === allInches ? savedCm : Math.round(allInches * CM_PER_INCH);
+}
 
 export const formatHeight = (cm: number) => t("matrimonial.heightValue", { cm, ...inFeet(cm) });
 
