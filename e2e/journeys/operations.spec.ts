@@ -12,3 +12,10 @@ test("a first admin sees what is still to set up, and a finished step leaves the
   await expect(shown(page, "Add a benefit, so that")).toBeVisible();
   await expect(page.getByText("Add a store plan, so that")).toHaveCount(0);
 });
+
+test("a mangled link says that nothing was found", async ({ hub, openApp }) => {
+  const page = await openApp(await hub.admin(), "admin/sthanaks/edit/123");
+  await expect(shown(page, "Not found.")).toBeVisible();
+  await page.goto("codes/123");
+  await expect(shown(page, "Not found.")).toBeVisible();
+});

@@ -10,7 +10,7 @@ export const generalErrors = {
     403,
     "The fixed sign-in code works on this computer only, never through a proxy or tunnel. Set HOST to reach the server from elsewhere.",
   ],
-  NOT_FOUND: [404, "This is no longer here."],
+  NOT_FOUND: [404, "Not found. It may have been removed."],
   PROFILE_EXISTS: [409, "You already have a profile."],
   CHANGED_MEANWHILE: [409, "This changed after you opened it. Look at it again."],
   IDEMPOTENCY_KEY_REUSED: [409, "This request was already sent with other details."],

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, type Color } from "../theme/colors";
 import { space } from "../theme/metrics";
@@ -15,6 +16,7 @@ interface Props {
 
 /** Bars in time order, with the highest value and both ends named. Screen readers get every figure. */
 export function BarChart({ title, bars, format = String, color = "coral" }: Props) {
+  const { t } = useTranslation();
   const highest = Math.max(0, ...bars.map(({ value }) => value));
   const figures = bars.map(({ label, value }) => `${label}: ${format(value)}`).join(", ");
   return (
@@ -22,7 +24,7 @@ export function BarChart({ title, bars, format = String, color = "coral" }: Prop
       <Row spread wrap gap="xs">
         <AppText variant="label">{title}</AppText>
         <AppText variant="small" color="quiet">
-          ▲ {format(highest)}
+          {t("common.highest", { value: format(highest) })}
         </AppText>
       </Row>
       <View style={styles.plot}>

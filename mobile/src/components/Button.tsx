@@ -14,7 +14,7 @@ const KINDS = {
   primary: { text: "onAction", ground: colors.action, border: colors.action },
   secondary: { text: "action", ground: colors.card, border: colors.action },
   plain: { text: "action", ground: "transparent", border: "transparent" },
-  danger: { text: "danger", ground: colors.card, border: colors.danger },
+  danger: { text: "danger", ground: colors.dangerTint, border: colors.danger },
 } as const;
 
 interface Pressed {

@@ -23,6 +23,7 @@ export const directory = {
     intro: "An admin checks your proof first. Then members can see these details, your phone number too.",
     profession: "Profession",
     qualification: "Qualification",
+    phoneHint: "Every member will see this number once your listing is verified.",
     regNo: "Registration number",
     description: "About your work (optional)",
     proof: "Proof document",
@@ -163,6 +164,7 @@ export const directory = {
   },
   editor: {
     empty: "Nothing here yet. Add the first one below.",
+    delete: "Delete this entry",
     deleteQuestion: "Delete this for everyone?",
     deleteEffect: "“{{name}}” will be gone for good.",
     deleted: "Deleted",

@@ -10,6 +10,7 @@ export const general = {
     back: "Back",
     cancel: "Cancel",
     close: "Close",
+    highest: "Highest: {{value}}",
     save: "Save",
     saved: "Saved",
     edit: "Edit",

@@ -87,7 +87,7 @@ export const points = {
     usedOn: "Used on {{date}}",
     lastDay: "Last day: {{date}}",
     paid: "Points paid",
-    redeemedOn: "Redeemed on",
+    issuedOn: "Code issued on",
     cancel: "Cancel this code",
     cancelEffect_one: "It will stop working, and {{number}} point is refunded.",
     cancelEffect_other: "It will stop working, and {{number}} points are refunded.",

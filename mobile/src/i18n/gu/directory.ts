@@ -27,6 +27,7 @@ export const directory: Translated<typeof english.directory> = {
     intro: "પહેલાં ઍડમિન તમારો પુરાવો તપાસશે. પછી સભ્યો આ વિગત અને તમારો ફોન નંબર જોઈ શકશે.",
     profession: "વ્યવસાય",
     qualification: "લાયકાત",
+    phoneHint: "ચકાસણી પછી આ નંબર બધા સભ્યોને દેખાશે.",
     regNo: "નોંધણી નંબર",
     description: "તમારા કામ વિશે (વૈકલ્પિક)",
     proof: "પુરાવાનો દસ્તાવેજ",
@@ -166,6 +167,7 @@ export const directory: Translated<typeof english.directory> = {
   },
   editor: {
     empty: "અહીં હજી કંઈ નથી. નીચેના બટનથી ઉમેરો.",
+    delete: "આ આખી વિગત કાઢી નાખો",
     deleteQuestion: "આ બધા માટે કાઢી નાખવું છે?",
     deleteEffect: "“{{name}}” કાયમ માટે નીકળી જશે.",
     deleted: "કાઢી નાખ્યું",

@@ -90,7 +90,7 @@ export const points: Translated<typeof english.points> = {
     usedOn: "{{date}}ના રોજ વપરાયો",
     lastDay: "છેલ્લો દિવસ: {{date}}",
     paid: "ચૂકવેલા પૉઇન્ટ",
-    redeemedOn: "લાભ લીધાની તારીખ",
+    issuedOn: "કોડ મળ્યાની તારીખ",
     cancel: "આ કોડ રદ કરો",
     cancelEffect_one: "તે ચાલશે નહીં, અને {{number}} પૉઇન્ટ પાછો મળશે.",
     cancelEffect_other: "તે ચાલશે નહીં, અને {{number}} પૉઇન્ટ પાછા મળશે.",

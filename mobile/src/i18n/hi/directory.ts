@@ -27,6 +27,7 @@ export const directory: Translated<typeof english.directory> = {
     intro: "पहले एडमिन आपका प्रमाण जाँचेंगे। फिर सदस्य यह जानकारी और आपका फ़ोन नंबर देख सकेंगे।",
     profession: "पेशा",
     qualification: "योग्यता",
+    phoneHint: "सत्यापन के बाद यह नंबर सभी सदस्यों को दिखेगा।",
     regNo: "पंजीकरण संख्या",
     description: "आपके काम के बारे में (वैकल्पिक)",
     proof: "प्रमाण का दस्तावेज़",
@@ -166,6 +167,7 @@ export const directory: Translated<typeof english.directory> = {
   },
   editor: {
     empty: "यहाँ अभी कुछ नहीं है। नीचे के बटन से जोड़ें।",
+    delete: "यह पूरी जानकारी हटाएँ",
     deleteQuestion: "इसे सबके लिए हटाएँ?",
     deleteEffect: "“{{name}}” हमेशा के लिए हट जाएगा।",
     deleted: "हटा दिया गया",

@@ -90,7 +90,7 @@ export const points: Translated<typeof english.points> = {
     usedOn: "{{date}} को इस्तेमाल हुआ",
     lastDay: "अंतिम दिन: {{date}}",
     paid: "दिए गए पॉइंट",
-    redeemedOn: "लाभ लेने की तारीख",
+    issuedOn: "कोड मिलने की तारीख",
     cancel: "यह कोड रद्द करें",
     cancelEffect_one: "यह काम नहीं करेगा, और {{number}} पॉइंट लौटाया जाएगा।",
     cancelEffect_other: "यह काम नहीं करेगा, और {{number}} पॉइंट लौटाए जाएँगे।",

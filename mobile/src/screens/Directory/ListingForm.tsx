@@ -108,7 +108,14 @@ export function ListingForm({ listing, stays }: Props) {
         autoCorrect={false}
       />
       <FormCity control={control} name="city" label={t("common.city")} />
-      <FormText control={control} name="phone" label={t("common.phone")} inputMode="tel" autoComplete="tel" />
+      <FormText
+        control={control}
+        name="phone"
+        label={t("common.phone")}
+        hint={t("directory.listing.phoneHint")}
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <FormText control={control} name="description" label={t("directory.listing.description")} multiline />
       <Controller
         control={control}

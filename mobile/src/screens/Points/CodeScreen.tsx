@@ -53,7 +53,7 @@ function CodeDetails({ redemption }: { redemption: Redemption }) {
       <Card>
         {!!description && <AppText>{description}</AppText>}
         <Fact label={t("points.code.paid")} value={formatPoints(pointsPaid)} />
-        <Fact label={t("points.code.redeemedOn")} value={formatDate(createdAt)} />
+        <Fact label={t("points.code.issuedOn")} value={formatDate(createdAt)} />
       </Card>
       {usable && (
         <Button writes kind="danger" label={t("points.code.cancel")} busy={cancel.busy} onPress={askToCancel} />

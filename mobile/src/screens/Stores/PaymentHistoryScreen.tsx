@@ -1,9 +1,12 @@
 import { useTranslation } from "react-i18next";
+import ChevronRightIcon from "react-native-heroicons/outline/ChevronRightIcon";
 import { usePaymentHistory } from "../../api/payments.api";
 import { Card } from "../../components/Card";
+import { Column, Row } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
 import { Screen } from "../../components/Screen";
 import { useAppNavigation } from "../../navigation/hooks";
+import { colors } from "../../theme/colors";
 import { PaymentHeading } from "./PaymentFacts";
 import { WithMyStore } from "./StoreGates";
 
@@ -17,7 +20,12 @@ function History({ storeId }: { storeId: string }) {
         empty={t("stores.history.empty")}
         renderItem={(payment) => (
           <Card onPress={() => navigation.navigate("Payment", { id: payment.id })}>
-            <PaymentHeading payment={payment} />
+            <Row>
+              <Column grow gap="sm">
+                <PaymentHeading payment={payment} />
+              </Column>
+              <ChevronRightIcon color={colors.quiet} size={18} />
+            </Row>
           </Card>
         )}
       />

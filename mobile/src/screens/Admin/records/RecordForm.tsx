@@ -66,7 +66,7 @@ export function RecordForm<Valid, Body extends object>(props: Props<Valid, Body>
         <Button
           writes
           kind="danger"
-          label={t("common.delete")}
+          label={t("directory.editor.delete")}
           busy={remove.busy}
           onPress={() => askToDelete(record.id)}
         />

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import PlusIcon from "react-native-heroicons/outline/PlusIcon";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -46,7 +45,7 @@ export function RecordList<Item extends { id: string }>({
   }
 
   return (
-    <Screen list title={title} footer={<Button writes icon={PlusIcon} label={addLabel} onPress={() => edit({})} />}>
+    <Screen list title={title} footer={<Button writes label={addLabel} onPress={() => edit({})} />}>
       <PagedList pages={pages} header={header} empty={t("directory.editor.empty")} renderItem={renderItem} />
     </Screen>
   );
