@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { queryClient } from "./src/api/query-client";
 import { distrustSavedData, persistOptions } from "./src/api/saved-queries";
-import { DialogHost } from "./src/components/Dialog";
+import { DialogHost } from "./src/components/DialogHost";
 import { ToastHost } from "./src/components/Toast";
 import { CrashBoundary } from "./src/crash/CrashBoundary";
 import { AppFrame } from "./src/device/AppFrame";

@@ -1,6 +1,6 @@
 import { ok } from "../../backend/tests/support/api";
 import { allItems, commentOn, feedHas, publish, report } from "../../backend/tests/support/feed";
-import { answer, expect, fill, press, shown, test } from "../support/fixtures";
+import { answer, expect, field, fill, press, shown, test } from "../support/fixtures";
 
 test("an admin suspends and restores an author, then removes the post and its points", async ({ hub, openApp }) => {
   const [author, reader] = [await hub.join({ name: "Loud Member" }), await hub.join()];
@@ -10,6 +10,10 @@ test("an admin suspends and restores an author, then removes the post and its po
 
   await press(desk, "Suspend member");
   await fill(desk, { Reason: "Repeated advertising" });
+  await desk.route("**/suspend", (route) => route.fulfill({ status: 502 }), { times: 1 });
+  await answer(desk, "Suspend");
+  await expect(desk.getByRole("dialog").getByRole("alert")).toBeVisible();
+  await expect(field(desk, "Reason")).toHaveValue("Repeated advertising");
   await answer(desk, "Suspend");
   await expect(shown(desk, "Member suspended")).toBeVisible();
   expect(await feedHas(reader, post)).toBe(false);

@@ -75,3 +75,16 @@ export async function addPhotos(page, count = 1) {
   await pickFiles(page, "Choose photo", await Promise.all(files));
   await expect(page.getByRole("button", { name: `Remove photo ${count}` })).toBeVisible();
 }
+
+/** Taps `opener`, then taps the spot of the dialog's button `label` in the instant that it appears. */
+export const doubleTapInto = (opener, label) =>
+  opener.evaluate((first, label) => {
+    new MutationObserver((_changes, observer) => {
+      const button = document.querySelector(`[aria-modal] [aria-label='${label}']`);
+      if (!button) return;
+      observer.disconnect();
+      const { x, y, width, height } = button.getBoundingClientRect();
+      document.elementFromPoint(x + width / 2, y + height / 2).click();
+    }).observe(document.body, { childList: true, subtree: true });
+    first.click();
+  }, label);

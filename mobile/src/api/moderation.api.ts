@@ -23,30 +23,19 @@ export const useDismissReports = () => useWrite(reportEndpoints.dismiss, afterDe
 export const useSuspendMember = () => useWrite(suspensionEndpoints.suspend, afterDecision);
 export const useRestoreMember = () => useWrite(suspensionEndpoints.restore, afterDecision);
 
-/** Toasts the outcome, and tells whether the write went through. */
-async function announced(write: Promise<unknown>, success: string): Promise<boolean> {
-  try {
-    await write;
-    showToast(success);
-    return true;
-  } catch (error) {
-    showToast(describeFailure(error));
-    return false;
-  }
-}
-
 /** Asks for the reason, sends the report and thanks the member. */
 export function useReport(): (targetType: ReportTarget, targetId: string) => Promise<void> {
   const { t } = useTranslation();
   const { run } = useWrite(reportEndpoints.create, { refreshes: ["/posts"] });
   return async (targetType, targetId) => {
-    const reason = await askReason({
+    const sent = await askReason({
       title: t(`feed.report.titles.${targetType}`),
       message: t("feed.report.message"),
       fieldLabel: t("feed.report.reason"),
       confirmLabel: t("feed.report.send"),
+      send: (reason) => run({ body: { targetType, targetId, reason } }),
     });
-    if (reason !== null) await announced(run({ body: { targetType, targetId, reason } }), t("feed.report.thanks"));
+    if (sent) showToast(t("feed.report.thanks"));
   };
 }
 
@@ -54,11 +43,21 @@ export function useReport(): (targetType: ReportTarget, targetId: string) => Pro
 export function useBlock(): (target: BlockInput) => Promise<boolean> {
   const { t } = useTranslation();
   const { run } = useWrite(blockEndpoints.create, afterBlock);
-  return async (target) =>
-    (await confirm({
+  return async (target) => {
+    const agreed = await confirm({
       title: t("profileId" in target ? "feed.blocks.profileQuestion" : "feed.blocks.memberQuestion"),
       message: t("feed.blocks.effect"),
       confirmLabel: t("feed.blocks.block"),
       destructive: true,
-    })) && announced(run({ body: target }), t("feed.blocks.blocked"));
+    });
+    if (!agreed) return false;
+    try {
+      await run({ body: target });
+      showToast(t("feed.blocks.blocked"));
+      return true;
+    } catch (error) {
+      showToast(describeFailure(error));
+      return false;
+    }
+  };
 }

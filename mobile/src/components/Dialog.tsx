@@ -1,29 +1,29 @@
-import { reasonBody } from "@hub/contract/fields";
-import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import type { PropsWithChildren, ReactNode } from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useQuestion } from "../store/dialog.store";
 import { colors } from "../theme/colors";
 import { COLUMN_WIDTH, radius, space } from "../theme/metrics";
 import { AppText } from "./AppText";
-import { Button } from "./Button";
 import { Scroller } from "./Scroller";
-import { TextField } from "./TextField";
+import { useSecondTapPassed } from "./double-tap";
 
 interface Props extends PropsWithChildren {
   title: string;
   /** Buttons that stay in view while the rest scrolls. */
   footer?: ReactNode;
+  /** Changes when a button comes to mean something else, so that one double tap does not take both steps. */
+  step?: string;
   onClose: () => void;
 }
 
 /**
  * Shown for as long as it is mounted. A tap beside it does not close it, so give it a button that does.
+ * It ignores the second tap of the double tap that opened it.
  * For a yes or no, call `confirm`; for a reason, `askReason`. iOS shows one at a time: close this one first.
  */
-export function Dialog({ title, footer, onClose, children }: Props) {
+export function Dialog({ title, footer, step, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const takesTaps = useSecondTapPassed(step ?? title);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -36,7 +36,11 @@ export function Dialog({ title, footer, onClose, children }: Props) {
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+          style={[
+            styles.sheet,
+            !takesTaps && styles.untouchable,
+            { marginTop: top + space.lg, marginBottom: bottom + space.lg },
+          ]}
         >
           <Scroller style={styles.content}>
             <AppText variant="heading">{title}</AppText>
@@ -47,46 +51,6 @@ export function Dialog({ title, footer, onClose, children }: Props) {
       </KeyboardAvoidingView>
     </Modal>
   );
-}
-
-function QuestionDialog({ question }: { question: NonNullable<ReturnType<typeof useQuestion.getState>["question"]> }) {
-  const { t } = useTranslation();
-  const [reason, setReason] = useState("");
-  const [problem, setProblem] = useState<string>();
-  const cancel = () => question.answer(null);
-
-  function submit() {
-    const issue = question.fieldLabel && reasonBody.safeParse({ reason }).error?.issues[0];
-    if (issue) setProblem(issue.message);
-    else question.answer(reason);
-  }
-
-  const buttons = (
-    <>
-      <Button kind={question.destructive ? "danger" : "primary"} label={question.confirmLabel} onPress={submit} />
-      <Button kind="plain" label={question.cancelLabel ?? t("common.cancel")} onPress={cancel} />
-    </>
-  );
-  return (
-    <Dialog title={question.title} footer={buttons} onClose={cancel}>
-      {question.message && <AppText>{question.message}</AppText>}
-      {question.fieldLabel && (
-        <TextField
-          label={question.fieldLabel}
-          value={reason}
-          onChange={setReason}
-          problem={problem}
-          multiline
-          autoFocus
-        />
-      )}
-    </Dialog>
-  );
-}
-
-export function DialogHost() {
-  const question = useQuestion((state) => state.question);
-  return question && <QuestionDialog key={question.title} question={question} />;
 }
 
 const styles = StyleSheet.create({
@@ -104,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
+  untouchable: { pointerEvents: "none" },
   content: { gap: space.md, padding: space.lg },
   footer: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -17,7 +17,7 @@ interface Props extends PropsWithChildren {
 export function FormDialog({ title, form, saveLabel, destructive, onSave, onClose, children }: Props) {
   const { t } = useTranslation();
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} step={saveLabel} onClose={onClose}>
       {children}
       <ErrorNotice error={form.failure} />
       <Button

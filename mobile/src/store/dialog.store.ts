@@ -8,26 +8,32 @@ export interface Question {
   destructive?: boolean;
 }
 
-interface OpenQuestion extends Question {
-  /** With this, the answer is a line of text that the member types. */
-  fieldLabel?: string;
-  answer(text: string | null): void;
+interface ReasonRequest {
+  fieldLabel: string;
+  /** If this fails, the dialog stays open with the failure and the typed reason. */
+  send(reason: string): Promise<unknown>;
+}
+
+export interface OpenQuestion extends Question {
+  reasonRequest?: ReasonRequest;
+  answer(agreed: boolean): void;
 }
 
 export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
 
-function ask(question: Omit<OpenQuestion, "answer">): Promise<string | null> {
-  useQuestion.getState().question?.answer(null);
+function ask(question: Omit<OpenQuestion, "answer">): Promise<boolean> {
+  useQuestion.getState().question?.answer(false);
   return new Promise((resolve) => {
-    function answer(text: string | null) {
+    function answer(agreed: boolean) {
       useQuestion.setState({ question: null });
-      resolve(text);
+      resolve(agreed);
     }
     useQuestion.setState({ question: { ...question, answer } });
   });
 }
 
-export const confirm = async (question: Question) => (await ask(question)) !== null;
+export const confirm = (question: Question) => ask(question);
 
-/** The typed reason, or null if the member cancels. */
-export const askReason = (question: Question & { fieldLabel: string }) => ask(question);
+/** Resolves to true once the reason is sent, and to false if the member cancels. */
+export const askReason = ({ fieldLabel, send, ...question }: Question & ReasonRequest) =>
+  ask({ ...question, reasonRequest: { fieldLabel, send } });

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Linking, StyleSheet } from "react-native";
 import App from "../../App";
 import { expo } from "../../app.json";
 import { http } from "../../src/api/client";
@@ -32,8 +32,12 @@ export const followLink = (path) => act(async () => Linking.addEventListener.moc
 
 export const lastOpenedLink = () => Linking.openURL.mock.lastCall[0];
 
+const takesTaps = (element) =>
+  !element || (StyleSheet.flatten(element.props.style)?.pointerEvents !== "none" && takesTaps(element.parent));
+
 export async function press(name, role = "button") {
   const [control] = await screen.findAllByRole(role, { name, disabled: false });
+  await waitFor(() => expect(takesTaps(control)).toBe(true));
   await act(async () => void fireEvent.press(control));
 }
 

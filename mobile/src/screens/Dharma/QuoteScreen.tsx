@@ -14,7 +14,7 @@ import { ErrorNotice } from "../../components/Notice";
 import { Picture } from "../../components/Picture";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
-import { useSingleTap } from "../../components/use-single-tap";
+import { useSingleTap } from "../../components/double-tap";
 import { shareView } from "../../device/share-view";
 import { useParams } from "../../navigation/hooks";
 import { colors } from "../../theme/colors";

@@ -22,20 +22,21 @@ function Decision({ listing: { id, status, updatedAt } }: { listing: Listing }) 
   const reject = useRejectListing();
   const [seen, setSeen] = useState(updatedAt);
 
-  const leaveAs = (outcome: "verified" | "rejected") => () => {
+  function leaveAs(outcome: "verified" | "rejected") {
     showToast(t(`directory.review.${outcome}`));
     goBack();
-  };
+  }
 
   async function askToReject() {
-    const reason = await askReason({
+    const sent = await askReason({
       title: t("directory.review.rejectQuestion"),
       message: t("directory.review.rejectEffect"),
       fieldLabel: t("common.reason"),
       confirmLabel: t("directory.review.reject"),
       destructive: true,
+      send: (reason) => reject.run({ params: { id }, body: { reason, updatedAt: seen } }),
     });
-    if (reason) reject.fire({ params: { id }, body: { reason, updatedAt: seen } }, leaveAs("rejected"));
+    if (sent) leaveAs("rejected");
   }
 
   if (seen !== updatedAt)
@@ -47,14 +48,7 @@ function Decision({ listing: { id, status, updatedAt } }: { listing: Listing }) 
   return (
     <Row wrap gap="sm">
       {status !== "rejected" && (
-        <Button
-          writes
-          grow
-          kind="danger"
-          label={t("directory.review.reject")}
-          busy={reject.busy}
-          onPress={askToReject}
-        />
+        <Button writes grow kind="danger" label={t("directory.review.reject")} onPress={askToReject} />
       )}
       {status !== "verified" && (
         <Button
@@ -62,7 +56,7 @@ function Decision({ listing: { id, status, updatedAt } }: { listing: Listing }) 
           grow
           label={t("directory.review.verify")}
           busy={verify.busy}
-          onPress={() => verify.fire({ params: { id }, body: { updatedAt: seen } }, leaveAs("verified"))}
+          onPress={() => verify.fire({ params: { id }, body: { updatedAt: seen } }, () => leaveAs("verified"))}
         />
       )}
     </Row>

@@ -7,7 +7,7 @@ import { useMe } from "../../api/members.api";
 import { useBlock, useReport } from "../../api/moderation.api";
 import { Button, IconButton } from "../../components/Button";
 import { Row } from "../../components/Layout";
-import { useSingleTap } from "../../components/use-single-tap";
+import { useSingleTap } from "../../components/double-tap";
 import { formatAgo } from "../../format/dates";
 import { confirm } from "../../store/dialog.store";
 import { AuthorLine, nameOf } from "./AuthorLine";

@@ -10,7 +10,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Layout";
-import { useSingleTap } from "../../components/use-single-tap";
+import { useSingleTap } from "../../components/double-tap";
 import { useAppNavigation } from "../../navigation/hooks";
 import { showToast } from "../../store/toast.store";
 import { space } from "../../theme/metrics";

@@ -28,14 +28,15 @@ function Decision({ profile: { id, status, updatedAt } }: { profile: ReviewedPro
   }
 
   async function askToReject() {
-    const reason = await askReason({
+    const sent = await askReason({
       title: t("matrimonial.review.rejectQuestion"),
       message: t("matrimonial.review.rejectEffect"),
       fieldLabel: t("common.reason"),
       confirmLabel: t("matrimonial.review.reject"),
       destructive: true,
+      send: (reason) => reject.run({ params: { id }, body: { reason } }),
     });
-    if (reason !== null) reject.fire({ params: { id }, body: { reason } }, () => leaveAs("rejected"));
+    if (sent) leaveAs("rejected");
   }
 
   if (status === "pending" && seenAt !== updatedAt)
@@ -46,14 +47,7 @@ function Decision({ profile: { id, status, updatedAt } }: { profile: ReviewedPro
     );
   return (
     <Row wrap gap="sm">
-      <Button
-        writes
-        grow
-        kind="danger"
-        label={t("matrimonial.review.reject")}
-        busy={reject.busy}
-        onPress={askToReject}
-      />
+      <Button writes grow kind="danger" label={t("matrimonial.review.reject")} onPress={askToReject} />
       {status !== "approved" && (
         <Button
           writes

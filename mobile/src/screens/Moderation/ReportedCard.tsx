@@ -28,14 +28,15 @@ function Decisions({ thing: { id, targetType } }: { thing: ReportedThing }) {
   const dismissal = useDismissReports();
 
   async function remove() {
-    const reason = await askReason({
+    const sent = await askReason({
       title: t("feed.queue.removeQuestion"),
       message: t(`feed.queue.removeEffects.${targetType}`),
       fieldLabel: t("feed.queue.removeReason"),
       confirmLabel: t("feed.queue.remove"),
       destructive: true,
+      send: (reason) => removal.run({ params: { id }, body: { reason } }),
     });
-    if (reason !== null) removal.fire({ params: { id }, body: { reason } }, () => showToast(t("feed.queue.removed")));
+    if (sent) showToast(t("feed.queue.removed"));
   }
 
   async function dismiss() {
@@ -51,7 +52,7 @@ function Decisions({ thing: { id, targetType } }: { thing: ReportedThing }) {
   return (
     <Row wrap gap="sm">
       <Button grow writes kind="secondary" label={t("feed.queue.dismiss")} busy={dismissal.busy} onPress={dismiss} />
-      <Button grow writes kind="danger" label={t("feed.queue.remove")} busy={removal.busy} onPress={remove} />
+      <Button grow writes kind="danger" label={t("feed.queue.remove")} onPress={remove} />
     </Row>
   );
 }

@@ -11,24 +11,16 @@ export function SuspendMemberButton({ memberId, suspended }: { memberId: string;
   const change = suspended ? "restore" : "suspend";
 
   async function ask() {
-    const reason = await askReason({
+    const sent = await askReason({
       title: t(`feed.${change}.question`),
       message: t(`feed.${change}.effect`),
       fieldLabel: t("common.reason"),
       confirmLabel: t(`feed.${change}.confirm`),
       destructive: !suspended,
+      send: (reason) => writes[change].run({ params: { id: memberId }, body: { reason } }),
     });
-    if (reason === null) return;
-    writes[change].fire({ params: { id: memberId }, body: { reason } }, () => showToast(t(`feed.${change}.done`)));
+    if (sent) showToast(t(`feed.${change}.done`));
   }
 
-  return (
-    <Button
-      writes
-      kind={suspended ? "secondary" : "danger"}
-      label={t(`feed.${change}.button`)}
-      busy={writes[change].busy}
-      onPress={ask}
-    />
-  );
+  return <Button writes kind={suspended ? "secondary" : "danger"} label={t(`feed.${change}.button`)} onPress={ask} />;
 }

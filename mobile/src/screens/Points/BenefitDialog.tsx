@@ -1,5 +1,5 @@
 import type { OfferedBenefit } from "@hub/contract/benefits";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/failure";
 import { useMe } from "../../api/members.api";
@@ -13,7 +13,6 @@ import { Picture } from "../../components/Picture";
 import { formatDate } from "../../format/dates";
 import { counted, formatPoints } from "../../format/points";
 import { Obstacle } from "./BenefitCard";
-import { secondTapPassed } from "./second-tap";
 
 function Cost({ benefit: { pointsCost, blocker }, balance = 0 }: { benefit: OfferedBenefit; balance?: number }) {
   const { t } = useTranslation();
@@ -58,8 +57,6 @@ export function BenefitDialog({ attempt: { busy, error }, onRedeem, onClose, ...
   const { t } = useTranslation();
   const current = { ...offer, balance: useMe().data?.points };
   const [agreed, setAgreed] = useState(current);
-  const [armed, setArmed] = useState(false);
-  useEffect(() => void secondTapPassed().then(() => setArmed(true)), []);
   const unanswered = error !== null && !isRefusal(error);
   // The points may be spent already. Until that is known, a retry must repeat exactly what was agreed to.
   const deal = busy || unanswered ? agreed : current;
@@ -75,13 +72,7 @@ export function BenefitDialog({ attempt: { busy, error }, onRedeem, onClose, ...
     <>
       {unanswered ? <Notice tone="danger" text={t("points.benefit.unanswered")} /> : <ErrorNotice error={error} />}
       {!blocker && (
-        <Button
-          writes
-          label={t(unanswered ? "common.retry" : "points.benefit.confirm")}
-          busy={busy}
-          disabled={!armed}
-          onPress={redeem}
-        />
+        <Button writes label={t(unanswered ? "common.retry" : "points.benefit.confirm")} busy={busy} onPress={redeem} />
       )}
       <Button kind="plain" label={t("common.close")} onPress={onClose} />
     </>

@@ -21,7 +21,6 @@ import { FormDialog } from "../../forms/FormDialog";
 import { FormChoice, FormDate, FormText } from "../../forms/FormFields";
 import { useSchemaForm } from "../../forms/use-form";
 import { showToast } from "../../store/toast.store";
-import { secondTapPassed } from "./second-tap";
 
 interface Props {
   member: ManagedMember;
@@ -101,10 +100,7 @@ export function ExtendCardsDialog({ onClose }: Pick<Props, "onClose">) {
   const count = preview ? preview.count : 0;
 
   const save = form.submit(async (body) => {
-    if (count === 0) {
-      const [expiring] = await Promise.all([countExpiringCards(body.expiringBefore), secondTapPassed()]);
-      return setLastCount({ ...body, ...expiring });
-    }
+    if (count === 0) return setLastCount({ ...body, ...(await countExpiringCards(body.expiringBefore)) });
     showToast(t("points.cards.extended", counted((await extend.run({ body })).extended)));
     onClose();
   });

@@ -49,16 +49,17 @@ function DeclineButton({ id }: { id: string }) {
   const label = t("points.cards.decline");
 
   async function ask() {
-    const reason = await askReason({
+    const sent = await askReason({
       title: label,
       fieldLabel: t("points.cards.declineReason"),
       confirmLabel: label,
       destructive: true,
+      send: (reason) => decline.run({ params: { id }, body: { reason } }),
     });
-    if (reason) decline.fire({ params: { id }, body: { reason } }, () => showToast(t("points.cards.declined")));
+    if (sent) showToast(t("points.cards.declined"));
   }
 
-  return <Button writes kind="plain" label={label} busy={decline.busy} onPress={ask} />;
+  return <Button writes kind="plain" label={label} onPress={ask} />;
 }
 
 function MemberPage({ member, ledger }: { member: MemberRecord; ledger: Pages<PointEntry> }) {

@@ -8,6 +8,7 @@ import { useQuote } from "../../api/stores.api";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { useSecondTapPassed } from "../../components/double-tap";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
@@ -51,6 +52,8 @@ function Checkout({ store, title }: { store: OwnStore; title: string }) {
   const quote = useQuote(store.id, planId);
   const pay = usePay();
   const [decline, setDecline] = useState<string>();
+  // "Pay" appears where "Continue" was.
+  const mayPay = useSecondTapPassed(planId);
 
   function payFor(shown: Quote) {
     setDecline(undefined);
@@ -79,6 +82,7 @@ function Checkout({ store, title }: { store: OwnStore; title: string }) {
         <Button
           writes
           busy={pay.busy}
+          disabled={!mayPay}
           label={t(decline ? "stores.checkout.payAgain" : "stores.checkout.pay", {
             amount: formatRupees(offer.priceMinor),
           })}

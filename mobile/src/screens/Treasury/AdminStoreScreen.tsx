@@ -23,14 +23,14 @@ function SuspensionButton({ store: { id, name, status } }: { store: OwnStore }) 
   const restoration = useRestoreStore();
 
   async function suspend() {
-    const reason = await askReason({
+    await askReason({
       title: t("stores.admin.suspendQuestion", { store: name }),
       message: t("stores.admin.suspendEffect"),
       fieldLabel: t("common.reason"),
       confirmLabel: t("stores.admin.suspendAnswer"),
       destructive: true,
+      send: (reason) => suspension.run({ params: { id }, body: { reason } }),
     });
-    if (reason) suspension.fire({ params: { id }, body: { reason } });
   }
 
   return status === "suspended" ? (
@@ -42,7 +42,7 @@ function SuspensionButton({ store: { id, name, status } }: { store: OwnStore }) 
       onPress={() => restoration.fire({ params: { id } })}
     />
   ) : (
-    <Button grow writes kind="danger" label={t("stores.admin.suspend")} busy={suspension.busy} onPress={suspend} />
+    <Button grow writes kind="danger" label={t("stores.admin.suspend")} onPress={suspend} />
   );
 }
 

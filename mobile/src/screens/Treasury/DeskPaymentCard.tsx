@@ -39,26 +39,26 @@ function Decisions({ payment }: { payment: DeskPayment }) {
     );
   }
 
-  const reasonTo = (action: "reject" | "reverse") =>
+  const askTo = (action: "reject" | "reverse", send: (reason: string) => Promise<unknown>) =>
     askReason({
       title: t(`stores.desk.${action}Question`, words),
       message: t(`stores.desk.${action}Effect`, { points: AWARDS.renewal.points }),
       fieldLabel: t("common.reason"),
       confirmLabel: t(`stores.desk.${action}Answer`),
       destructive: true,
+      send,
     });
 
   async function reject() {
-    const reason = await reasonTo("reject");
-    if (reason) rejection.fire({ params, body: { reason, seenReference } }, () => showToast(t("stores.desk.rejected")));
+    const sent = await askTo("reject", (reason) => rejection.run({ params, body: { reason, seenReference } }));
+    if (sent) showToast(t("stores.desk.rejected"));
   }
 
   async function reverse() {
-    const reason = await reasonTo("reverse");
-    if (reason) reversal.fire({ params, body: { reason } }, () => showToast(t("stores.desk.reversed")));
+    const sent = await askTo("reverse", (reason) => reversal.run({ params, body: { reason } }));
+    if (sent) showToast(t("stores.desk.reversed"));
   }
 
-  const deciding = confirmation.busy || rejection.busy;
   return (
     <Row wrap gap="sm">
       {status === "in_review" && (
@@ -66,20 +66,12 @@ function Decisions({ payment }: { payment: DeskPayment }) {
           <Button
             grow
             writes
-            label={t("stores.desk.confirm")}
-            busy={confirmation.busy}
-            disabled={deciding}
-            onPress={confirmPayment}
-          />
-          <Button
-            grow
-            writes
             kind="danger"
             label={t("stores.desk.reject")}
-            busy={rejection.busy}
-            disabled={deciding}
+            disabled={confirmation.busy}
             onPress={reject}
           />
+          <Button grow writes label={t("stores.desk.confirm")} busy={confirmation.busy} onPress={confirmPayment} />
         </>
       )}
       {status === "failed" && reference && (
@@ -94,7 +86,7 @@ function Decisions({ payment }: { payment: DeskPayment }) {
       )}
       <ReceiptButton grow payment={payment} />
       {status === "succeeded" && (
-        <Button grow writes kind="danger" label={t("stores.desk.reverse")} busy={reversal.busy} onPress={reverse} />
+        <Button grow writes kind="danger" label={t("stores.desk.reverse")} onPress={reverse} />
       )}
     </Row>
   );

@@ -20,13 +20,13 @@ function UnmatchedCard({ money }: { money: UnmatchedMoney }) {
   const { id, cause, reference, storeName, note, resolution } = money;
 
   async function resolve() {
-    const reason = await askReason({
+    await askReason({
       title: t("stores.unmatched.resolve"),
       message: t("stores.unmatched.resolveHint"),
       fieldLabel: t("stores.unmatched.resolution"),
       confirmLabel: t("common.save"),
+      send: (reason) => resolving.run({ params: { id }, body: { reason } }),
     });
-    if (reason) resolving.fire({ params: { id }, body: { reason } });
   }
 
   return (
@@ -45,7 +45,7 @@ function UnmatchedCard({ money }: { money: UnmatchedMoney }) {
       {resolution ? (
         <Fact label={t("stores.unmatched.resolution")} value={resolution} />
       ) : (
-        <Button writes kind="secondary" label={t("stores.unmatched.resolve")} busy={resolving.busy} onPress={resolve} />
+        <Button writes kind="secondary" label={t("stores.unmatched.resolve")} onPress={resolve} />
       )}
     </Card>
   );

@@ -6,7 +6,7 @@ import { Card } from "../../components/Card";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SwitchRow } from "../../components/SwitchRow";
-import { useSingleTap } from "../../components/use-single-tap";
+import { useSingleTap } from "../../components/double-tap";
 import { PermissionHint } from "./PermissionHint";
 
 export default function NotificationSettingsScreen() {

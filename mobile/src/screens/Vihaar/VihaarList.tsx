@@ -12,7 +12,7 @@ import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { PagedList } from "../../components/PagedList";
-import { useSingleTap } from "../../components/use-single-tap";
+import { useSingleTap } from "../../components/double-tap";
 import { formatDate, formatDateTime } from "../../format/dates";
 import { useAppNavigation } from "../../navigation/hooks";
 import { askToNotify, PermissionHint } from "./PermissionHint";
