@@ -73,6 +73,7 @@ CREATE TABLE "redemptions" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"settled_at" timestamp (3) with time zone,
 	"used_by" uuid,
+	CONSTRAINT "redemptions_seq_unique" UNIQUE("seq"),
 	CONSTRAINT "redemptions_code_unique" UNIQUE("code"),
 	CONSTRAINT "redemptions_settled_whole" CHECK (("redemptions"."status" = 'issued') = ("redemptions"."settled_at" is null)
         and ("redemptions"."status" = 'used') = ("redemptions"."used_by" is not null))

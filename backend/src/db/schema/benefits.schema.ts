@@ -38,7 +38,7 @@ export const redemptions = pgTable(
   "redemptions",
   {
     id: primaryId(),
-    seq: sequence(),
+    seq: sequence().unique(),
     memberId: uuid()
       .notNull()
       .references(() => members.id),

@@ -1,6 +1,6 @@
 import type { ManagedMember, MemberRecord, MemberSearch } from "@hub/contract/member-admin";
 import type { PageQuery } from "@hub/contract/paging";
-import { and, desc, eq, gt, isNull, lt } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, lt } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { seqAfter, seqBefore, toPage } from "../../db/cursor";
@@ -10,7 +10,7 @@ import { cardRenewalRequests } from "../../db/schema/points.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { isConfiguredAdmin } from "../auth/identifiers";
 import { imageUrl } from "../media/media-urls";
-import { memberMatches } from "./member-search";
+import { membersMatching } from "./member-search";
 import { memberIsPresent } from "./member-visibility";
 import { presentCard } from "./profile.service";
 
@@ -41,17 +41,12 @@ const presentMember = (ctx: Context, { member, card, request }: Row): ManagedMem
 
 export async function searchMembers(ctx: Context, actor: Actor, { q, role, cursor, limit }: MemberSearch) {
   requireAdmin(actor);
-  const rows = await memberRows(ctx)
-    .where(
-      and(
-        notDeleted,
-        lt(members.seq, seqBefore(cursor)),
-        q ? memberMatches(q) : undefined,
-        role && eq(members.role, role),
-      ),
-    )
-    .orderBy(desc(members.seq))
-    .limit(limit + 1);
+  // Chosen first, so that a common name joins a page of members and not all who have it.
+  const page = sql`(
+    select id from ${q ? membersMatching(q) : members}
+    where ${and(notDeleted, lt(members.seq, seqBefore(cursor)), role && eq(members.role, role))}
+    order by seq desc limit ${limit + 1})`;
+  const rows = await memberRows(ctx).where(inArray(members.id, page)).orderBy(desc(members.seq));
   return toPage(
     rows,
     limit,

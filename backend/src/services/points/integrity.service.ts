@@ -1,5 +1,5 @@
 import type { LedgerCheck } from "@hub/contract/points-reports";
-import { desc, eq, ne, or, sql } from "drizzle-orm";
+import { desc, ne, or, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { members, membershipCards } from "../../db/schema/members.schema";
 import { ledgerChecks, pointEntries } from "../../db/schema/points.schema";
@@ -11,16 +11,18 @@ const MISMATCHES_KEPT = 100;
 
 /** One statement sees one snapshot, so writes that happen meanwhile raise no false alarm. */
 function findMismatches(ctx: Context) {
-  const ledgerSum = sql<number>`coalesce(sum(${pointEntries.delta}), 0)`;
-  const owedSum = sql<number>`coalesce(sum(${pointEntries.owedDelta}), 0)`;
+  // `offset 0` has the ledger read as it lies, which is several times quicker than by member.
+  const sums = sql`(select member_id, sum(delta) as points, sum(owed_delta) as owed
+    from (select * from ${pointEntries} offset 0) as entry group by 1) as sums`;
+  const ledgerSum = sql<number>`coalesce(sums.points, 0)`;
+  const owedSum = sql<number>`coalesce(sums.owed, 0)`;
   const memberNo = sql<string>`(select ${membershipCards.memberNo} from ${membershipCards}
     where ${membershipCards.memberId} = ${members.id})`;
   return ctx.db
     .select({ id: members.id, memberNo, balance: members.points, ledgerSum })
     .from(members)
-    .leftJoin(pointEntries, eq(pointEntries.memberId, members.id))
-    .groupBy(members.id)
-    .having(or(ne(members.points, ledgerSum), ne(members.pointsOwed, owedSum)))
+    .leftJoin(sums, sql`sums.member_id = ${members.id}`)
+    .where(or(ne(members.points, ledgerSum), ne(members.pointsOwed, owedSum)))
     .orderBy(members.seq);
 }
 

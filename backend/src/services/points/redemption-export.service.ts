@@ -1,5 +1,5 @@
 import { stringify } from "csv-stringify/sync";
-import { eq, sql, type AnyColumn } from "drizzle-orm";
+import { eq, gt, sql, type AnyColumn } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../../context";
 import { benefits, redemptions } from "../../db/schema/benefits.schema";
@@ -9,6 +9,9 @@ import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
 import { today } from "../calendar";
 import { isUsableOn, statusOn } from "./redemption-rows";
+
+/** Few enough that writing them holds up no other request. */
+const ROWS_AT_ONCE = 1000;
 
 export async function exportRedemptions(ctx: Context, actor: Actor) {
   requireAdmin(actor);
@@ -32,18 +35,30 @@ export async function exportRedemptions(ctx: Context, actor: Actor) {
     "Settled at": onWallClock(redemptions.settledAt),
     "Marked used by": nameOf(clerks),
   };
-  const rows = await ctx.db
-    .select(columns)
-    .from(redemptions)
-    .innerJoin(benefits, eq(benefits.id, redemptions.benefitId))
-    .leftJoin(stores, eq(stores.id, benefits.storeId))
-    .innerJoin(members, eq(members.id, redemptions.memberId))
-    .innerJoin(membershipCards, eq(membershipCards.memberId, members.id))
-    .leftJoin(clerks, eq(clerks.id, redemptions.usedBy))
-    .orderBy(redemptions.seq);
-  await audit(ctx, actor, { action: "redemptions.exported", data: { count: rows.length } });
-  return {
-    fileName: `redemptions-${day}.csv`,
-    content: stringify(rows, { header: true, columns: Object.keys(columns), bom: true, escape_formulas: true }),
-  };
+  const rowsAfter = (seq: number) =>
+    ctx.db
+      .select({ ...columns, seq: redemptions.seq })
+      .from(redemptions)
+      .innerJoin(benefits, eq(benefits.id, redemptions.benefitId))
+      .leftJoin(stores, eq(stores.id, benefits.storeId))
+      .innerJoin(members, eq(members.id, redemptions.memberId))
+      .innerJoin(membershipCards, eq(membershipCards.memberId, members.id))
+      .leftJoin(clerks, eq(clerks.id, redemptions.usedBy))
+      .where(gt(redemptions.seq, seq))
+      .orderBy(redemptions.seq)
+      .limit(ROWS_AT_ONCE);
+
+  const format = { columns: Object.keys(columns), escape_formulas: true };
+  const parts = [Buffer.from(stringify([], { ...format, header: true, bom: true }))];
+  let count = 0;
+  for (
+    let rows = await rowsAfter(0);
+    rows.length > 0;
+    rows = await rowsAfter(Math.max(...rows.map(({ seq }) => seq)))
+  ) {
+    parts.push(Buffer.from(stringify(rows, format)));
+    count += rows.length;
+  }
+  await audit(ctx, actor, { action: "redemptions.exported", data: { count } });
+  return { fileName: `redemptions-${day}.csv`, content: Buffer.concat(parts) };
 }

@@ -7,7 +7,7 @@ import { members, membershipCards } from "../../db/schema/members.schema";
 import { stores } from "../../db/schema/stores.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
-import { memberMatches } from "../members/member-search";
+import { membersMatching } from "../members/member-search";
 import { lockStore } from "./store-access";
 import { notifyOwner } from "./store-notices";
 import { presentOwnStore, presentStore } from "./store-views";
@@ -25,7 +25,7 @@ function hasStatus(status: StoreStatus, now: Date): SQL | undefined {
 /** Spaces are ignored, so that a phone number is found as people write it. */
 const mentions = (typed: string) =>
   sql`(strpos(replace(lower(${stores.name} || '|' || ${stores.phone}), ' ', ''), replace(lower(${typed}), ' ', '')) > 0
-    or ${stores.ownerId} in (select ${members.id} from ${members} where ${memberMatches(typed)}))`;
+    or ${stores.ownerId} in (select id from ${membersMatching(typed)}))`;
 
 export async function searchStores(ctx: Context, admin: Actor, { q, status, cursor, limit }: StoreSearch) {
   requireAdmin(admin);
