@@ -1,5 +1,5 @@
 import type { Professional, ProfessionalsQuery } from "@hub/contract/professionals";
-import { and, count, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { isBefore, seqBefore, toPage } from "../../db/cursor";

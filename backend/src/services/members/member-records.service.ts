@@ -1,6 +1,6 @@
 import type { ManagedMember, MemberRecord, MemberSearch } from "@hub/contract/member-admin";
 import type { PageQuery } from "@hub/contract/paging";
-import { and, desc, eq, gt, inArray, isNull, lt } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, lt, sql } from "drizzle-orm";
 import { found } from "../../api-error";
 import type { Context } from "../../context";
 import { seqAfter, seqBefore, toPage } from "../../db/cursor";

@@ -1,7 +1,5 @@
-import { not } from "drizzle-orm";
 import { ApiError } from "../../api-error";
 import type { Context } from "../../context";
-import { products } from "../../db/schema/products.schema";
 import { productLimitInForce, type StoreRow } from "../stores/store-access";
 import { countProducts } from "./product-counts";
 

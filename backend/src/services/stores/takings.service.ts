@@ -1,7 +1,7 @@
 import { plainRupees } from "@hub/contract/money";
 import { financialYearName, type Takings, type UnmatchedCause } from "@hub/contract/treasury";
 import { stringify } from "csv-stringify/sync";
-import { and, eq, gte, lt, min, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, gte, lt, min, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { DateTime } from "luxon";
 import { found } from "../../api-error";
