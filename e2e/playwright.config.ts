@@ -18,6 +18,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: !!process.env.CI,
   reporter: "list",
   use: {
