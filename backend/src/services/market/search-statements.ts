@@ -13,6 +13,9 @@ const OTHER_FIELDS_STEP = sql.raw("2000");
 const MANY_MATCHES = sql.raw("200");
 const NEWEST_PRODUCTS = sql.raw("4000");
 
+/** The step of a hit that is no product, and says that `readManyMatches` is needed. */
+export const TOO_MANY = -1;
+
 const [afterStep, afterAge] = [given("afterStep", "int"), given("afterAge", "bigint")];
 const [anywhere, inName] = [given("anywhere", "tsquery"), given("inName", "tsquery")];
 
@@ -63,37 +66,39 @@ const phraseHits = (inChosenStore: SQL) => sql`
   ) as entry
   where not (select coalesce(phrases @@ range.earlier, false) from ${searchProducts} where product_seq = -entry.age)`;
 
-/** Runs only when the ranges leave the page short. A few matches are sorted; many are read part by part, in order. */
-function keyHits(inChosenStore: SQL) {
-  const matches = (query: SQL, source: SQLWrapper = searchProducts) => sql`
-    select * from (
-      select case when keys @@ ${inName} then ${LAST_RANGE_STEP} + name_words else ${OTHER_FIELDS_STEP} end as step,
-        '' as phrase, -product_seq as age
-      from ${source}
-      where keys @@ ${query} and not phrases @@ ${given("allRanges", "tsquery")} and ${inChosenStore}
-      offset 0
-    ) as match
-    where (step, age) > (${afterStep}, ${afterAge})`;
+const keyMatches = (query: SQL, inChosenStore: SQL, source: SQLWrapper = searchProducts) => sql`
+  select * from (
+    select case when keys @@ ${inName} then ${LAST_RANGE_STEP} + name_words else ${OTHER_FIELDS_STEP} end as step,
+      '' as phrase, -product_seq as age
+    from ${source}
+    where keys @@ ${query} and not phrases @@ ${given("allRanges", "tsquery")} and ${inChosenStore}
+    offset 0
+  ) as match
+  where (step, age) > (${afterStep}, ${afterAge})`;
+
+/** Sorts the matches if they are few, and else gives `TOO_MANY` in their place. */
+const fewKeyHits = (inChosenStore: SQL) => sql`
+  with sample as materialized (${keyMatches(anywhere, inChosenStore)} limit ${MANY_MATCHES})
+  (select * from sample where (select count(*) from sample) < ${MANY_MATCHES} order by step, age)
+  union all
+  select ${sql.raw(String(TOO_MANY))}, '', 0 from sample having count(*) = ${MANY_MATCHES}`;
+
+/** The same order for any number of matches: names, then the newest products one by one, and only then the rest. */
+function manyKeyHits(inChosenStore: SQL) {
   const newest = sql`(select newest from unread)`;
   const recentProducts = sql`(
     select * from ${searchProducts} where product_seq between ${newest} - ${NEWEST_PRODUCTS} and ${newest}
     order by product_seq desc offset 0
   ) as recent`;
-
   return sql`
-    with sample as materialized (${matches(anywhere)} limit ${MANY_MATCHES}),
-    unread as materialized (
+    with unread as materialized (
       select case when ${afterStep} = ${OTHER_FIELDS_STEP} then -${afterAge} else max(product_seq) end as newest
       from ${searchProducts}
     )
-    (select * from sample where (select count(*) from sample) < ${MANY_MATCHES} order by step, age)
-    union all
-    select * from (
-      (${matches(inName)} order by step, age)
-      union all (${matches(anywhere, recentProducts)} and step = ${OTHER_FIELDS_STEP})
-      union all (${matches(anywhere)} and step = ${OTHER_FIELDS_STEP} and -age < ${newest} - ${NEWEST_PRODUCTS} order by age)
-      offset 0
-    ) as parts where (select count(*) from sample) = ${MANY_MATCHES}`;
+    (${keyMatches(inName, inChosenStore)} order by step, age)
+    union all (${keyMatches(anywhere, inChosenStore, recentProducts)} and step = ${OTHER_FIELDS_STEP})
+    union all (${keyMatches(anywhere, inChosenStore)} and step = ${OTHER_FIELDS_STEP}
+      and -age < ${newest} - ${NEWEST_PRODUCTS} order by age)`;
 }
 
 const newestHits = (inChosenStore: SQL) => sql`
@@ -108,10 +113,17 @@ const pagesOf = (hits: (inChosenStore: SQL) => SQL) =>
       filters.length > 0
         ? sql`(store_id in (select ${stores.id} from ${stores} where ${and(...filters)})) is true`
         : sql`true`;
-    return plainSql<Hit>(db, sql`select * from (${hits(inChosenStore)} offset 0) as hit, ${card}`);
+    return plainSql<Hit>(
+      db,
+      sql`select * from (${hits(inChosenStore)} offset 0) as hit left join ${card} on true
+        where card.id is not null or step = ${sql.raw(String(TOO_MANY))}`,
+    );
   });
 
-export const readMatches = pagesOf(
-  (inChosenStore) => sql`(${phraseHits(inChosenStore)}) union all (${keyHits(inChosenStore)})`,
-);
+/** The keys are read only when the ranges leave the page short. */
+const matchesBy = (keyHits: (inChosenStore: SQL) => SQL) =>
+  pagesOf((inChosenStore) => sql`(${phraseHits(inChosenStore)}) union all (${keyHits(inChosenStore)})`);
+
+export const readFewMatches = matchesBy(fewKeyHits);
+export const readManyMatches = matchesBy(manyKeyHits);
 export const readNewest = pagesOf(newestHits);

@@ -1,11 +1,12 @@
 import { optionalText } from "@hub/contract/fields";
 import type { MarketProduct, MarketQuery } from "@hub/contract/market";
 import type { Page } from "@hub/contract/paging";
+import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import type { Context } from "../../context";
 import { readCursor, toPage } from "../../db/cursor";
 import { thumbUrl } from "../media/media-urls";
-import { readMatches, readNewest, type Hit } from "./search-statements";
+import { readFewMatches, readManyMatches, readNewest, TOO_MANY, type Hit } from "./search-statements";
 import { keyQuery, phraseRanges } from "./search-terms";
 import { withCorrections } from "./vocabulary.service";
 import { wordsOf, type Word } from "./word-keys";
@@ -39,6 +40,19 @@ const present = (hit: Hit): MarketProduct => ({
   store: { id: hit.storeId, name: hit.storeName },
 });
 
+/** Searches that have had many matches. Either statement gives the same hits, so this only saves the first try. */
+const broadSearches = new LRUCache<string, true>({ max: 2000 });
+
+async function readHits(ctx: Context, query: MarketQuery, values: Record<string, unknown> & { anywhere: string }) {
+  const search = [values.anywhere, query.category, query.city].join();
+  if (!broadSearches.get(search)) {
+    const hits = await readFewMatches(ctx.db, query).execute(values);
+    if (hits.at(-1)?.step !== TOO_MANY) return hits;
+    broadSearches.set(search, true);
+  }
+  return readManyMatches(ctx.db, query).execute(values);
+}
+
 async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], after: Position) {
   const [loose, afterStep] = after;
   const words = loose ? await withCorrections(ctx, typed) : typed;
@@ -50,7 +64,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
       .join("|");
   const remaining = ranges.map((range, step) => ({ ...range, step })).filter(({ step }) => step >= afterStep);
 
-  const hits = await readMatches(ctx.db, query).execute({
+  const hits = await readHits(ctx, query, {
     ...pagingValues(ctx, query, after),
     steps: remaining.map(({ step }) => step),
     firsts: remaining.map(({ first }) => first),
