@@ -66,19 +66,22 @@ const phraseHits = (inChosenStore: SQL) => sql`
   ) as entry
   where not (select coalesce(phrases @@ range.earlier, false) from ${searchProducts} where product_seq = -entry.age)`;
 
-const keyMatches = (query: SQL, inChosenStore: SQL, source: SQLWrapper = searchProducts) => sql`
+/** The index is asked for `lead` alone: `is true` leaves the whole query to be tested on what that finds. */
+const foundAnywhere = sql`keys @@ ${given("lead", "tsquery")} and (keys @@ ${anywhere}) is true`;
+
+const keyMatches = (condition: SQL, inChosenStore: SQL, source: SQLWrapper = searchProducts) => sql`
   select * from (
     select case when keys @@ ${inName} then ${LAST_RANGE_STEP} + name_words else ${OTHER_FIELDS_STEP} end as step,
       '' as phrase, -product_seq as age
     from ${source}
-    where keys @@ ${query} and not phrases @@ ${given("allRanges", "tsquery")} and ${inChosenStore}
+    where ${condition} and not phrases @@ ${given("allRanges", "tsquery")} and ${inChosenStore}
     offset 0
   ) as match
   where (step, age) > (${afterStep}, ${afterAge})`;
 
 /** Sorts the matches if they are few, and else gives `TOO_MANY` in their place. */
 const fewKeyHits = (inChosenStore: SQL) => sql`
-  with sample as materialized (${keyMatches(anywhere, inChosenStore)} limit ${MANY_MATCHES})
+  with sample as materialized (${keyMatches(foundAnywhere, inChosenStore)} limit ${MANY_MATCHES})
   (select * from sample where (select count(*) from sample) < ${MANY_MATCHES} order by step, age)
   union all
   select ${sql.raw(String(TOO_MANY))}, '', 0 from sample having count(*) = ${MANY_MATCHES}`;
@@ -95,9 +98,9 @@ function manyKeyHits(inChosenStore: SQL) {
       select case when ${afterStep} = ${OTHER_FIELDS_STEP} then -${afterAge} else max(product_seq) end as newest
       from ${searchProducts}
     )
-    (${keyMatches(inName, inChosenStore)} order by step, age)
-    union all (${keyMatches(anywhere, inChosenStore, recentProducts)} and step = ${OTHER_FIELDS_STEP})
-    union all (${keyMatches(anywhere, inChosenStore)} and step = ${OTHER_FIELDS_STEP}
+    (${keyMatches(sql`keys @@ ${inName}`, inChosenStore)} order by step, age)
+    union all (${keyMatches(sql`keys @@ ${anywhere}`, inChosenStore, recentProducts)} and step = ${OTHER_FIELDS_STEP})
+    union all (${keyMatches(foundAnywhere, inChosenStore)} and step = ${OTHER_FIELDS_STEP}
       and -age < ${newest} - ${NEWEST_PRODUCTS} order by age)`;
 }
 

@@ -56,10 +56,10 @@ export function keyVector(words: Word[], field: keyof typeof FIELDS): string {
 }
 
 /** A tsquery for all the words, the last of which may be unfinished. When `loose`, any of them may be. */
-export function keyQuery(words: Word[], { loose = false, namesOnly = false } = {}): string {
+export function keyQuery(words: Word[], { loose = false, namesOnly = false, finished = false } = {}): string {
   const weight = namesOnly ? "A" : "";
   const wordQueries = words.map(({ readings }, place) => {
-    const unfinished = loose || place === words.length - 1;
+    const unfinished = loose || (!finished && place === words.length - 1);
     const keys = readings.flatMap((reading) => {
       const ending = loose && reading.sound.length >= SHORTEST_SOUND_PREFIX ? "*" : "";
       return [
@@ -72,6 +72,10 @@ export function keyQuery(words: Word[], { loose = false, namesOnly = false } = {
   });
   return wordQueries.join("&");
 }
+
+/** A wider query that is cheaper to look up: a beginning costs a read of all its matches, and two whole words are few enough. */
+export const leadQuery = (words: Word[], loose: boolean) =>
+  words.length > 2 && !loose ? keyQuery(words.slice(0, -1), { finished: true }) : keyQuery(words, { loose });
 
 export interface PhraseRange {
   first: string;

@@ -7,7 +7,7 @@ import type { Context } from "../../context";
 import { readCursor, toPage } from "../../db/cursor";
 import { thumbUrl } from "../media/media-urls";
 import { readFewMatches, readManyMatches, readNewest, TOO_MANY, type Hit } from "./search-statements";
-import { keyQuery, phraseRanges } from "./search-terms";
+import { keyQuery, leadQuery, phraseRanges } from "./search-terms";
 import { withCorrections } from "./vocabulary.service";
 import { wordsOf, type Word } from "./word-keys";
 
@@ -72,6 +72,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
     earlierRanges: remaining.map(({ step }) => queryOfFirst(step) || null),
     allRanges: queryOfFirst(ranges.length),
     anywhere: keyQuery(words, { loose }),
+    lead: leadQuery(words, loose),
     inName: keyQuery(words, { loose, namesOnly: true }),
   });
   const positionOf = ({ step, phrase, age }: Hit) => [loose, step, phrase.slice(ranges[step]?.first.length), age];
