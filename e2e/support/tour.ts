@@ -15,7 +15,7 @@
  *
  *   TOUR=all or TOUR=hi,large   the variants below (default: en)
  *   TOUR_STOPS=sign-in|code     only the stops whose name matches
- *   TOUR_SHOTS=/tmp/shots       saves <variant>/<tour>-<stop>.png, and <…>.full.png where the screen scrolls
+ *   TOUR_SHOTS=~/shots          saves <variant>/<tour>-<stop>.png, and <…>.full.png where the screen scrolls
  */
 import { join } from "node:path";
 import { expect, test } from "./fixtures";
