@@ -4,8 +4,7 @@ import { field, press } from "../support/fixtures";
 import { tour } from "../support/tour";
 
 const LONG_NAME = "Shantilal Chandanmal Ranka-Bhandari (Beawarwale)";
-const NOTICE =
-  "पर्युषण पर्व के आठों दिन सुबह 9 बजे स्थानक में प्रवचन होगा और शाम को प्रतिक्रमण। सभी परिवार सहित पधारें। ".repeat(5);
+const NOTICE = "पर्युषण पर्व के आठों दिन सुबह 9 बजे स्थानक में प्रवचन होगा और शाम को प्रतिक्रमण। सभी परिवार सहित पधारें। ".repeat(5);
 
 const photosBy = (member, grounds) =>
   Promise.all(grounds.map(async (ground) => member.upload("post", await photo(800, 600, ground))));

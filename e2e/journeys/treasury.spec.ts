@@ -25,7 +25,10 @@ test("the treasurer adds a plan, changes its price and retires it", async ({ hub
   expect(await offered()).toEqual([]);
 });
 
-test("a suspended store leaves the Market with the reason shown to its owner, and is restored", async ({ hub, openApp }) => {
+test("a suspended store leaves the Market with the reason shown to its owner, and is restored", async ({
+  hub,
+  openApp,
+}) => {
   const { owner, store } = await openPaidStore(hub);
   const inMarket = async () => (await ok(owner.get("/stores"))).items.length;
   const page = await openApp(owner, "my-store");

@@ -17,4 +17,3 @@ export function refresh(...paths: string[]): Promise<void> {
     predicate: ({ queryKey: [path] }) => paths.some((start) => `${String(path)}/`.startsWith(`${start}/`)),
   });
 }
-

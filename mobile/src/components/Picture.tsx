@@ -21,7 +21,8 @@ interface Props {
 /** A bare consonant says little in Devanagari or Gujarati, so such a name gives its whole first syllable. */
 const FIRST_SYLLABLE = /^(?=[\u0900-\u0AFF])(?:\p{L}[\u094D\u0ACD])*\p{L}\p{M}*/u;
 
-const initialsOf = (name: string) => FIRST_SYLLABLE.exec(name)?.[0] ?? (name.match(/(?<=^|\s)\p{L}/gu) ?? []).slice(0, 2).join("").toUpperCase();
+const initialsOf = (name: string) =>
+  FIRST_SYLLABLE.exec(name)?.[0] ?? (name.match(/(?<=^|\s)\p{L}/gu) ?? []).slice(0, 2).join("").toUpperCase();
 
 export function Picture({ url, name, size, round, full, aspectRatio = 1 }: Props) {
   return (
