@@ -76,12 +76,12 @@ test("pages hold every match once", async () => {
 test("hundreds of matches in names, old descriptions and new descriptions are paged in order", async () => {
   const many = (count, item) => Array.from({ length: count }, () => item);
   const described = { name: "Tin", description: "Roasted masala" };
-  const { store, city, rows: oldest } = await shop(many(150, described));
+  const { store, city, rows: oldest } = await shop(many(450, described));
   const named = await stock(hub, store, many(30, "Masala Dal Roasted"));
   await hub.ctx.db.execute(sql`select setval('products_seq_seq', nextval('products_seq_seq') + 5000)`);
-  const newest = await stock(hub, store, many(120, described));
+  const newest = await stock(hub, store, many(420, described));
   const expected = [named, newest, oldest].flatMap((rows) => rows.map(({ id }) => id).reverse());
-  for (const limit of [17, 100]) assert.deepEqual(await allPages({ q: "roasted masala", city, limit }), expected);
+  for (const limit of [29, 100]) assert.deepEqual(await allPages({ q: "roasted masala", city, limit }), expected);
 });
 
 test("an owner finds their own products across scripts, hidden ones too", async () => {
@@ -107,6 +107,20 @@ test("a renaming, a suspension and an expiry show in the very next search", asyn
   assert.deepEqual([await names("sukhdi"), await listed()], [["Sukhdi"], ["Neminath Sweets"]]);
   hub.setTime(store.expiresAt);
   assert.deepEqual([await names("sukhdi"), await names(""), await listed()], [[], [], []]);
+});
+
+test("a store that moves or changes its trade is found under its new filters alone", async () => {
+  const { owner, store, city } = await shop([{ name: "Tin Box", description: "Kesar" }], { category: "food" });
+  await ok(owner.patch(`/stores/${store.id}`, { city: "Navi Mumbai", category: "books" }));
+  const count = async (filters) => (await search(buyer, { q: "kesar box ti", ...filters })).items.length;
+  const filters = [{ city: "navi MUMBAI", category: "books" }, { city }, { city: "Mumbai" }, { category: "food" }];
+  assert.deepEqual(await Promise.all(filters.map(count)), [1, 0, 0, 0]);
+});
+
+test("a last word finds only what begins with all its letters", async () => {
+  const { names } = await shop(["Methi Mini Khakhra", "Methi Mini Khaman"]);
+  assert.deepEqual(await names("methi kham"), ["Methi Mini Khaman"]);
+  for (const q of ["methi kha", "methi kh"]) assert.equal((await names(q)).length, 2, q);
 });
 
 test("an edit, a hide and a deletion show in the very next search", async () => {

@@ -37,7 +37,7 @@ export const searchProducts = pgTable(
       .references(() => products.seq, { onDelete: "cascade" }),
     storeId: uuid().notNull(),
     nameWords: smallint().notNull(),
-    /** Weight A for the name, B for the description and C for the store's name. */
+    /** Weight A for the name, B for the description and C for the store's name, city and category. */
     keys: tsvector().notNull(),
     phrases: tsvector().notNull(),
   },

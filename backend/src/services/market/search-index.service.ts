@@ -2,11 +2,11 @@ import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { given, preparedSql } from "../../db/prepared";
 import { searchProducts, searchStores } from "../../db/schema/market.schema";
-import { keyVector, phraseVector } from "./search-terms";
+import { keyVector, phraseVector, traitVector, type StoreTraits } from "./search-terms";
 import { entriesOf, learnWords } from "./vocabulary.service";
 import { wordsOf } from "./word-keys";
 
-// The lock makes a renaming of the store wait, so that it reaches these products too.
+// The lock makes an edit of the store wait, so that it reaches these products too.
 const writeKeys = preparedSql(sql`
   with learnt as (${learnWords}),
   store as materialized (select keys from ${searchStores} where store_id = ${sql.placeholder("storeId")} for share)
@@ -36,10 +36,10 @@ export async function indexProducts(
   await writeKeys(ctx.db).execute({ storeId, entries, rows: JSON.stringify(rows) });
 }
 
-/** Call it in the transaction that creates or renames a store. */
-export async function indexStore(ctx: Context, store: { id: string; name: string }): Promise<void> {
+/** Call it in the transaction that creates or edits a store. */
+export async function indexStore(ctx: Context, store: StoreTraits & { id: string; name: string }): Promise<void> {
   const words = wordsOf(store.name);
-  const keys = keyVector(words, "store");
+  const keys = keyVector(words, "store") + traitVector(store);
   const changed = await ctx.db
     .insert(searchStores)
     .values({ storeId: store.id, keys })

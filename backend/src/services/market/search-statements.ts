@@ -10,7 +10,7 @@ const LAST_RANGE_STEP = sql.raw("1000");
 const OTHER_FIELDS_STEP = sql.raw("2000");
 
 /** With this many matches, a word is common enough to be met soon among the newest products. */
-const MANY_MATCHES = sql.raw("200");
+const MANY_MATCHES = sql.raw("800");
 const NEWEST_PRODUCTS = sql.raw("4000");
 
 /** The step of a hit that is no product, and says that `readManyMatches` is needed. */

@@ -1,7 +1,9 @@
+import { splitWords } from "./spellings";
 import { soundOf, type Reading, type Word } from "./word-keys";
 
 const PHRASE_WORDS = 3;
 const SHORTEST_SOUND_PREFIX = 4;
+const STEM_LETTERS = 3;
 
 const unique = <Item>(items: Item[]) => [...new Set(items)];
 
@@ -36,7 +38,10 @@ export function phraseVector(name: Word[]): string {
     .join(" ");
 }
 
-const nameKeys = (reading: Reading) => [soundKey(reading), ...reading.starts];
+/** The index can skip through a whole key's products, but reads all those of a beginning. */
+const stemKey = (start: string) => `^${start.slice(0, STEM_LETTERS)}`;
+
+const nameKeys = (reading: Reading) => [soundKey(reading), ...reading.starts, ...reading.starts.map(stemKey)];
 
 /** A mark of its own lets a search of names pass over the many descriptions that hold a word. */
 const descriptionKey = ({ sound }: Reading) => `~${sound}`;
@@ -55,17 +60,33 @@ export function keyVector(words: Word[], field: keyof typeof FIELDS): string {
     .join("");
 }
 
+export interface StoreTraits {
+  city: string;
+  category: string;
+}
+
+/** These only narrow a look-up: each hit's store is still compared with the filters. */
+const traitKeys = ({ city, category }: StoreTraits) =>
+  [...splitWords(city).map((word) => `@${word}`), ...(category ? [`#${category}`] : [])].map(lexeme);
+
+export const traitVector = (store: StoreTraits) =>
+  traitKeys(store)
+    .map((key) => `${key}:${FIELDS.store.position} `)
+    .join("");
+
 /** A tsquery for all the words, the last of which may be unfinished. When `loose`, any of them may be. */
-export function keyQuery(words: Word[], { loose = false, namesOnly = false, finished = false } = {}): string {
+export function keyQuery(words: Word[], { loose = false, namesOnly = false, byStem = false } = {}): string {
   const weight = namesOnly ? "A" : "";
+  const beginning = (start: string) =>
+    byStem && start.length >= STEM_LETTERS ? lexeme(stemKey(start)) : `${lexeme(start)}:*${weight}`;
   const wordQueries = words.map(({ readings }, place) => {
-    const unfinished = loose || (!finished && place === words.length - 1);
+    const unfinished = loose || place === words.length - 1;
     const keys = readings.flatMap((reading) => {
       const ending = loose && reading.sound.length >= SHORTEST_SOUND_PREFIX ? "*" : "";
       return [
         `${lexeme(soundKey(reading))}:${ending}${weight}`,
         ...(namesOnly ? [] : [`${lexeme(descriptionKey(reading))}:${ending}`]),
-        ...(unfinished ? reading.starts.map((start) => `${lexeme(start)}:*${weight}`) : []),
+        ...(unfinished ? reading.starts.map(beginning) : []),
       ];
     });
     return `(${unique(keys).join("|")})`;
@@ -73,9 +94,9 @@ export function keyQuery(words: Word[], { loose = false, namesOnly = false, fini
   return wordQueries.join("&");
 }
 
-/** A wider query that is cheaper to look up: a beginning costs a read of all its matches, and two whole words are few enough. */
-export const leadQuery = (words: Word[], loose: boolean) =>
-  words.length > 2 && !loose ? keyQuery(words.slice(0, -1), { finished: true }) : keyQuery(words, { loose });
+/** A wider query that is cheaper to look up. A stem alone would find too much. */
+export const leadQuery = (words: Word[], loose: boolean, filters: StoreTraits) =>
+  [keyQuery(words, { loose, byStem: words.length > 1 }), ...traitKeys(filters)].join("&");
 
 export interface PhraseRange {
   first: string;

@@ -72,7 +72,7 @@ async function pageOfMatches(ctx: Context, query: MarketQuery, typed: Word[], af
     earlierRanges: remaining.map(({ step }) => queryOfFirst(step) || null),
     allRanges: queryOfFirst(ranges.length),
     anywhere: keyQuery(words, { loose }),
-    lead: leadQuery(words, loose),
+    lead: leadQuery(words, loose, query),
     inName: keyQuery(words, { loose, namesOnly: true }),
   });
   const positionOf = ({ step, phrase, age }: Hit) => [loose, step, phrase.slice(ranges[step]?.first.length), age];

@@ -71,6 +71,6 @@ export const editStore = (ctx: Context, actor: Actor, id: string, { logoUrl, ...
         .where(eq(stores.id, id))
         .returning(),
     );
-    if (store.name !== before.name) await indexStore(ctx, store);
+    await indexStore(ctx, store);
     return presentOwnStore(ctx, store);
   });
