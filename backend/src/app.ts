@@ -7,6 +7,7 @@ import { replyWithError } from "./middleware/error.middleware";
 import { guardFixedCode } from "./middleware/loopback.middleware";
 import { warnOfUntrustedProxy } from "./middleware/proxy.middleware";
 import { logRequests } from "./middleware/request-log.middleware";
+import { explainBrokenShopLink } from "./middleware/shop-link.middleware";
 import { ROUTES } from "./routes";
 import { apiRouter } from "./routes/api-router";
 import { mediaFiles } from "./routes/media.routes";
@@ -45,5 +46,6 @@ export function createApp(ctx: Context): Express {
   });
   app.use(mediaFiles(ctx), webApp());
   app.use((_request, _response, next) => next(new ApiError("NOT_FOUND")));
+  app.use("/shop", explainBrokenShopLink(ctx));
   return app.use(replyWithError(ctx.log));
 }

@@ -202,8 +202,8 @@ test("insights count by the community's day, and leave out the owner", async () 
 test("the public page and poster are off until switched on, and keep the owner's text as text", async () => {
   const { owner, store } = await shop(["<i>Mukhwas</i>", { name: "Unlisted", hidden: true }], { name: `"<i>A & B` });
   const paths = [`/shop/${store.id}`, `/shop/${store.id}/poster`];
-  async function assertClosed() {
-    for (const path of paths) {
+  async function assertClosed(links = paths) {
+    for (const path of links) {
       const { status, headers, body } = await hub.guest.get(path, { "accept-language": "gu-IN" });
       assert.deepEqual([status, headers.get("content-type")], [404, "text/html; charset=utf-8"]);
       assert.match(String(body), /<h1>આ દુકાનનું પેજ ચાલુ નથી/);
@@ -211,6 +211,7 @@ test("the public page and poster are off until switched on, and keep the owner's
   }
   await assertClosed();
   await ok(owner.patch(`/stores/${store.id}`, { shared: true }));
+  await assertClosed([paths[0].slice(0, -5), paths[1].slice(0, -2), "/shop/"]);
 
   const { url } = await ok(owner.get(`/stores/${store.id}/share-link`));
   assert.equal(url, `https://hub.example.org/shop/${store.id}`);

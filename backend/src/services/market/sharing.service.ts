@@ -35,14 +35,14 @@ async function sharedStore(ctx: Context, storeId: string, headers: IncomingHttpH
   return store && { ...settingOf(ctx, headers), store, url: pageUrl(ctx, headers, store.id) };
 }
 
-const closed = (ctx: Context, headers: IncomingHttpHeaders) => ({
+export const renderClosedPage = (ctx: Context, headers: IncomingHttpHeaders) => ({
   status: 404,
   content: closedPage(settingOf(ctx, headers)),
 });
 
 export async function renderPoster(ctx: Context, storeId: string, headers: IncomingHttpHeaders) {
   const shared = await sharedStore(ctx, storeId, headers);
-  if (!shared) return closed(ctx, headers);
+  if (!shared) return renderClosedPage(ctx, headers);
   const svg = await QRCode.toString(shared.url, { type: "svg" });
   return { content: posterPage({ ...shared, qrImage: `data:image/svg+xml,${encodeURIComponent(svg)}` }) };
 }
@@ -54,7 +54,7 @@ export async function renderStorePage(
   headers: IncomingHttpHeaders,
 ) {
   const shared = await sharedStore(ctx, storeId, headers);
-  if (!shared) return closed(ctx, headers);
+  if (!shared) return renderClosedPage(ctx, headers);
   const { seq, name, priceMinor, mrpMinor, unit, inStock, imageIds } = products;
   const rows = await ctx.db
     .select({ seq, name, priceMinor, mrpMinor, unit, inStock, imageIds })
