@@ -105,3 +105,40 @@ test("a cold start shows what was saved whichever way the server is out of reach
     expect(await stored(page)).not.toMatch(/Asha|Paryushan|Kavita|Mahavir|Harm no|Samayik|Token/);
   });
 });
+
+test("a socket that goes silent is replaced and what it missed is shown, while a quiet one is kept", async ({
+  hub,
+  openApp,
+}) => {
+  const admin = await hub.admin();
+  const page = await openApp(await hub.join(), "about:blank");
+  const lines = [];
+  await page.context().routeWebSocket(/\/ws$/, (socket) => {
+    const line = { heard: [], isSilent: false };
+    lines.push(line);
+    socket.connectToServer().onMessage((message) => {
+      if (line.isSilent) return;
+      socket.send(message);
+      line.heard.push(JSON.parse(String(message)).type);
+    });
+  });
+  await page.clock.install();
+  await page.goto("feed");
+  const count = (type) => lines[0]?.heard.filter((heard) => heard === type).length;
+  await expect.poll(() => count("ready")).toBe(1);
+  for (const pongs of [1, 2, 3]) {
+    await page.clock.fastForward(30_000);
+    await expect.poll(() => count("pong")).toBe(pongs);
+    // The post follows the pong, so the app has read both.
+    await publish(admin, `Heard after pong ${pongs}`);
+    await expect(shown(page, `Heard after pong ${pongs}`)).toBeVisible();
+  }
+  expect(lines).toHaveLength(1);
+
+  lines[0].isSilent = true;
+  await publish(admin, "Sent into silence");
+  await page.clock.fastForward(30_000);
+  await page.clock.fastForward(30_000);
+  await expect(shown(page, "Sent into silence")).toBeVisible();
+  expect(lines).toHaveLength(2);
+});

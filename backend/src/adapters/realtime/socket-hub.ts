@@ -39,6 +39,8 @@ export async function openSocketHub(ctx: Context, database: Database, server: Se
       own.delete(socket);
       if (own.size === 0) socketsByMember.delete(memberId);
     });
+    // An app cannot see the protocol's own pings. One that reads nothing must not fill our memory.
+    socket.on("message", () => socket.bufferedAmount === 0 && socket.send(JSON.stringify({ type: "pong" })));
     socket.send(JSON.stringify({ type: "ready" }));
   }
 
