@@ -50,7 +50,7 @@ const UNMATCHED_WORDS: Record<UnmatchedCause, string> = {
 
 const currentYear = (ctx: Context) => financialYearOf(localTime(ctx));
 const startOfYear = (ctx: Context, year: number) => localTime(ctx).startOf("year").set({ year, month: APRIL });
-const localDate = (ctx: Context, at: Date) => dateOf(localTime(ctx, at));
+const localDay = (ctx: Context, at: SQLWrapper) => sql`(${at} at time zone ${ctx.settings.COMMUNITY_TIME_ZONE})::date`;
 
 /** A receipt counts on the day that the money was paid, and a reversal, as a negative line, on its own day. */
 function entriesOf(ctx: Context, year: number) {
@@ -58,7 +58,7 @@ function entriesOf(ctx: Context, year: number) {
   const entriesOn = (day: SQLWrapper, sign: SQL) => sql`
     select id as payment_id, ${day} as day, ${sign} amount_minor as booked from ${payments}
     where receipt_no is not null and ${day} >= ${from} and ${day} < ${until}`;
-  const reversedOn = sql`(${payments.reversedAt} at time zone ${ctx.settings.COMMUNITY_TIME_ZONE})::date`;
+  const reversedOn = localDay(ctx, payments.reversedAt);
   return sql`(${entriesOn(payments.paidOn, sql`+`)}
     union all ${entriesOn(reversedOn, sql`-`)} and ${payments.status} = 'reversed') as entry`;
 }
@@ -69,7 +69,9 @@ async function bookLines(ctx: Context, year: number): Promise<BookLine[]> {
       date: sql<string>`entry.day::text`,
       amountMinor: sql<number>`entry.booked`,
       payment: payments,
-      receipt: receipts,
+      storeName: receipts.storeName,
+      payerName: receipts.payerName,
+      issuedOn: sql<string>`${localDay(ctx, receipts.issuedAt)}::text`,
       confirmer: confirmers.name,
       reverser: reversers.name,
     })
@@ -80,31 +82,17 @@ async function bookLines(ctx: Context, year: number): Promise<BookLine[]> {
     .leftJoin(reversers, eq(reversers.id, payments.reversedBy))
     .orderBy(receipts.financialYear, receipts.serial, sql`entry.booked desc`);
 
-  return rows.map(
-    ({ date, amountMinor, payment, receipt: { storeName, payerName, issuedAt }, confirmer, reverser }) => {
-      const { id: paymentId, receiptNo, method, reference, planName } = payment;
-      const issuedOn = localDate(ctx, issuedAt);
-      const line = {
-        date,
-        amountMinor,
-        paymentId,
-        receiptNo,
-        method,
-        reference,
-        planName,
-        storeName,
-        payerName,
-        issuedOn,
-      };
-      if (amountMinor < 0) return { ...line, entry: "Reversal", by: reverser, note: payment.message };
-      return {
-        ...line,
-        entry: payment.reversedAt ? "Receipt (cancelled)" : "Receipt",
-        by: confirmer ?? (payment.confirmedVia === "webhook" ? "Bank notification" : "Test provider"),
-        note: payment.note,
-      };
-    },
-  );
+  return rows.map(({ payment, confirmer, reverser, ...entry }) => {
+    const { id: paymentId, receiptNo, method, reference, planName } = payment;
+    const line = { ...entry, paymentId, receiptNo, method, reference, planName };
+    if (line.amountMinor < 0) return { ...line, entry: "Reversal", by: reverser, note: payment.message };
+    return {
+      ...line,
+      entry: payment.reversedAt ? "Receipt (cancelled)" : "Receipt",
+      by: confirmer ?? (payment.confirmedVia === "webhook" ? "Bank notification" : "Test provider"),
+      note: payment.note,
+    };
+  });
 }
 
 async function unmatchedLines(ctx: Context, year: number) {
@@ -117,7 +105,7 @@ async function unmatchedLines(ctx: Context, year: number) {
     )
     .orderBy(unmatchedMoney.seq);
   return rows.map(({ money, storeName }) => ({
-    date: localDate(ctx, money.createdAt),
+    date: dateOf(localTime(ctx, money.createdAt)),
     entry: money.resolution ? "Unmatched (resolved)" : "Unmatched",
     unmatched: money.amountMinor,
     reference: money.reference,
