@@ -25,6 +25,8 @@ export interface Context {
   channels: Channels;
   limits: RateLimits;
   authenticate(accessToken: string): Promise<Session>;
+  /** Queues a run of a started job, unless one waits already. Call it outside any transaction. */
+  runJobSoon(name: string): Promise<void>;
 }
 
 /** Runs `work` in the caller's transaction, or in a new one. Name its parameter `ctx` to hide the outer one. */

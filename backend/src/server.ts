@@ -15,7 +15,7 @@ import { openDatabase, type Database } from "./db/database";
 import { drain, listen, serverFor } from "./http-server";
 import { JOBS } from "./jobs";
 import type { Job } from "./jobs/job";
-import { startScheduler } from "./jobs/scheduler";
+import { createScheduler, type Scheduler } from "./jobs/scheduler";
 import { createAuthenticator } from "./services/auth/authenticator";
 import { loadStarterContent } from "./services/dharma/starter-content.service";
 import { createRateLimits } from "./services/rate-limits.service";
@@ -31,7 +31,13 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function createContext(settings: Settings, database: Database, log: Logger, clock: Clock): Promise<Context> {
+async function createContext(
+  settings: Settings,
+  database: Database,
+  log: Logger,
+  clock: Clock,
+  scheduler: Scheduler,
+): Promise<Context> {
   const keys = deriveKeys(settings.SECRET_KEY ?? (await localSecret(settings.DATA_DIR)));
   const channels = await openChannels(settings);
   return {
@@ -46,6 +52,7 @@ async function createContext(settings: Settings, database: Database, log: Logger
     channels,
     limits: createRateLimits(database, settings, keys),
     authenticate: createAuthenticator({ db: database.db, keys, clock }),
+    runJobSoon: scheduler.runSoon,
   };
 }
 
@@ -65,10 +72,11 @@ export async function startServer(
 
     const ctx = await database.exclusively(async () => {
       await adoptDatabase(database, settings.mode);
-      const ctx = await createContext(settings, database, log, clock);
+      const scheduler = createScheduler(database);
+      const ctx = await createContext(settings, database, log, clock, scheduler);
       await loadStarterContent(ctx);
       if (settings.SAMPLE_DATA) await (await import("./samples")).loadSamples(ctx);
-      if (jobs.length > 0) closers.push(await startScheduler(ctx, database, jobs));
+      if (jobs.length > 0) closers.push(await scheduler.start(ctx, jobs));
       return ctx;
     });
 

@@ -104,5 +104,6 @@ test("random awards, redemptions, cancellations, expiries and adjustments keep e
     numRuns: 8,
     endOnFailure: true,
   });
-  assert.equal((await ok(admin.post("/admin/points/integrity"))).mismatchCount, 0);
+  await hub.runJob("check-ledger");
+  assert.equal((await ok(admin.get("/admin/points/integrity"))).last.mismatchCount, 0);
 });

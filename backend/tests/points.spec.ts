@@ -8,7 +8,7 @@ import { addBenefit, redeem, setBalance, stockOf } from "./support/points";
 import { openPaidStore } from "./support/stores";
 import { useServer } from "./support/use-server";
 
-const hub = await useServer();
+const hub = await useServer({}, ["check-ledger"]);
 hub.setTime("2030-03-10T12:00:00+05:30");
 const admin = await hub.admin();
 
@@ -264,7 +264,10 @@ test("the database refuses a wrong ledger, and the nightly check reports a balan
     ],
   ])
     await assert.rejects(run(statement), (error) => databaseErrorOf(error).code === code);
-  assert.equal((await ok(admin.post("/admin/points/integrity"))).mismatchCount, 0);
+  const live = await admin.listen();
+  await ok(admin.post("/admin/points/integrity"));
+  await live.next("ledger.checked");
+  assert.equal((await ok(admin.get("/admin/points/integrity"))).last.mismatchCount, 0);
 
   await run(sql`update members set points = 51 where id = ${id}`);
   await hub.runJob("check-ledger");

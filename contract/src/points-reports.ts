@@ -62,8 +62,7 @@ export const pointsReportEndpoints = {
     method: "post",
     path: "/admin/points/integrity",
     access: "admin",
-    summary: "Check every balance against the ledger now",
-    reply: ledgerCheck,
+    summary: "Start a check of every balance against the ledger; the event ledger.checked tells its end",
   }),
   auditLog: endpoint({
     method: "get",

@@ -151,3 +151,18 @@ test("an admin renews cards, adjusts points, ties a benefit to a store and reads
   await expect(shown(desk, "Adjusted points")).toBeVisible();
   await expect(shown(desk, "Seva at the camp")).toBeVisible();
 });
+
+test.describe(() => {
+  test.use({ scheduledJob: "check-ledger" });
+
+  test("an admin starts the ledger check, and its result appears by itself", async ({ hub, openApp }) => {
+    const page = await openApp(await hub.admin(), "admin/points");
+    await expect(shown(page, "It has not run yet")).toBeVisible();
+    await press(page, "Check now");
+    await expect(shown(page, "1 balance was checked")).toBeVisible();
+
+    await hub.join();
+    await press(page, "Check now");
+    await expect(shown(page, "All 2 balances equal their histories")).toBeVisible();
+  });
+});

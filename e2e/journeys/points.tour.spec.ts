@@ -39,7 +39,7 @@ tour("Points", async (hub) => {
   await ok(admin.post(`/admin/members/${lapsed.id}/card`, { validUntil: "2020-01-01" }));
   await ok(lapsed.post("/me/card/renewal"));
   await ok(admin.post("/admin/sthanaks", STHANAK));
-  await ok(admin.post("/admin/points/integrity"));
+  await hub.runJob("check-ledger");
 
   const openHamper = (page, t) => press(page, t("points.benefit.redeemNamed", { title: HAMPER }));
 

@@ -7,10 +7,12 @@ export { expect };
 export const test = base.extend({
   /** Settings for this test's server: `test.use({ settings: { PAYMENT_PROVIDER: "upi" } })`. */
   settings: [{}, { option: true }],
+  /** A job that this test's server runs from its queue. */
+  scheduledJob: [undefined, { option: true }],
 
   /** A server of this test's own, with the same helpers as in the backend's tests. */
-  hub: async ({ settings }, use) => {
-    const hub = await startTestServer(settings);
+  hub: async ({ settings, scheduledJob }, use) => {
+    const hub = await startTestServer(settings, [scheduledJob]);
     await use(hub);
     await hub.close();
   },

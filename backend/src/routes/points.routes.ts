@@ -16,7 +16,7 @@ import {
   markCodeUsed,
   readCounterStanding,
 } from "../services/points/counter.service";
-import { checkLedgerNow, readLastCheck } from "../services/points/integrity.service";
+import { noteCheckRequest, queueCheck, readLastCheck } from "../services/points/integrity.service";
 import { cancelCode, listCodes, readCode, redeem } from "../services/points/redemptions.service";
 import { readPointsByMonth } from "../services/points/monthly-totals.service";
 import { exportRedemptions } from "../services/points/redemption-export.service";
@@ -52,7 +52,7 @@ export const pointsRoutes: Route[] = [
   route(reports.byMonth, (ctx, { actor }) => readPointsByMonth(ctx, actor)),
   route(reports.exportRedemptions, (ctx, { actor }) => exportRedemptions(ctx, actor)),
   route(reports.lastCheck, (ctx, { actor }) => readLastCheck(ctx, actor)),
-  route(reports.check, (ctx, { actor }) => checkLedgerNow(ctx, actor)),
+  route(reports.check, (ctx, { actor }) => noteCheckRequest(ctx, actor), { after: queueCheck }),
   route(reports.auditLog, (ctx, { actor, query }) => listAuditLog(ctx, actor, query)),
 
   ...memberAdminRoutes,

@@ -31,16 +31,16 @@ export async function notify(ctx: Context, memberIds: string[], { type, data, on
   return notified;
 }
 
-export async function notifyAdmins(ctx: Context, notice: Notice): Promise<void> {
+export async function adminIds(ctx: Context): Promise<string[]> {
   const admins = await ctx.db
     .select({ id: members.id })
     .from(members)
     .where(and(eq(members.role, "admin"), memberIsPresent));
-  await notify(
-    ctx,
-    admins.map(({ id }) => id),
-    notice,
-  );
+  return admins.map(({ id }) => id);
+}
+
+export async function notifyAdmins(ctx: Context, notice: Notice): Promise<void> {
+  await notify(ctx, await adminIds(ctx), notice);
 }
 
 const isOwn = eq(notifications.memberId, sql.placeholder("memberId"));

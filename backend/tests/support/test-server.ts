@@ -45,8 +45,8 @@ async function embeddedTemplate() {
   return template;
 }
 
-/** The real server on a free port and an empty database, with a clock that the test can set. */
-export async function startTestServer(env = {}) {
+/** The real server on a free port and an empty database, with a clock that the test can set. Only `scheduled` jobs run unasked. */
+export async function startTestServer(env = {}, scheduled = []) {
   const dataDir = await mkdtemp(join(tmpdir(), "hub-test-"));
   const postgres = POSTGRES_URL ? await createPostgresDatabase() : undefined;
   if (!postgres) await cp(await embeddedTemplate(), join(dataDir, "database"), { recursive: true });
@@ -61,7 +61,8 @@ export async function startTestServer(env = {}) {
     RATE_LIMITS: "off",
     LOG_LEVEL: "error",
   };
-  const server = await startServer(readSettings("local", { ...defaults, ...env }), { clock, jobs: [] });
+  const jobs = JOBS.filter(({ name }) => scheduled.includes(name));
+  const server = await startServer(readSettings("local", { ...defaults, ...env }), { clock, jobs });
   const url = `http://127.0.0.1:${server.port}`;
 
   return {

@@ -28,5 +28,5 @@ export const countExpiringCards = (before: string) => call(cardEndpoints.countEx
 export const usePointsByMonth = () => useRead(pointsReportEndpoints.byMonth, {});
 export const useRedemptionsExport = () => useDownload(pointsReportEndpoints.exportRedemptions);
 export const useLastLedgerCheck = () => useRead(pointsReportEndpoints.lastCheck, {});
-export const useCheckLedger = () => useWrite(pointsReportEndpoints.check, { refreshes: ["/admin/points/integrity"] });
+export const useCheckLedger = () => useWrite(pointsReportEndpoints.check);
 export const useAuditLog = () => usePages(pointsReportEndpoints.auditLog, {});

@@ -5,8 +5,10 @@ import { members, membershipCards } from "../../db/schema/members.schema";
 import { ledgerChecks, pointEntries } from "../../db/schema/points.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
-import { notifyAdmins } from "../notifications.service";
+import { sendToMembers } from "../events.service";
+import { adminIds, notifyAdmins } from "../notifications.service";
 
+export const LEDGER_CHECK_JOB = "check-ledger";
 const MISMATCHES_KEPT = 100;
 
 /** One statement sees one snapshot, so writes that happen meanwhile raise no false alarm. */
@@ -27,28 +29,28 @@ function findMismatches(ctx: Context) {
 }
 
 /** Proves that every balance equals the sum of its entries, and tells the admins of any that does not. */
-export async function checkLedger(ctx: Context): Promise<LedgerCheck> {
+export async function checkLedger(ctx: Context): Promise<void> {
   const mismatches = await findMismatches(ctx);
-  const check = {
+  await ctx.db.insert(ledgerChecks).values({
     checkedAt: ctx.clock.now(),
     membersChecked: await ctx.db.$count(members),
     mismatchCount: mismatches.length,
     mismatches: mismatches.slice(0, MISMATCHES_KEPT),
-  };
-  await ctx.db.insert(ledgerChecks).values(check);
+  });
   if (mismatches.length > 0) {
     ctx.log.warn({ count: mismatches.length }, "balances differ from the ledger");
     await notifyAdmins(ctx, { type: "ledger.mismatch", data: { count: mismatches.length } });
   }
-  return { ...check, checkedAt: check.checkedAt.toISOString() };
+  await sendToMembers(ctx, await adminIds(ctx), { type: "ledger.checked", data: {} });
 }
 
-export async function checkLedgerNow(ctx: Context, actor: Actor): Promise<LedgerCheck> {
+export async function noteCheckRequest(ctx: Context, actor: Actor): Promise<void> {
   requireAdmin(actor);
-  const check = await checkLedger(ctx);
-  await audit(ctx, actor, { action: "ledger.checked", data: { mismatchCount: check.mismatchCount } });
-  return check;
+  await audit(ctx, actor, { action: "ledger.checked" });
 }
+
+/** The check reads the whole ledger, which can outlast a request. */
+export const queueCheck = (ctx: Context) => ctx.runJobSoon(LEDGER_CHECK_JOB);
 
 export async function readLastCheck(ctx: Context, actor: Actor): Promise<{ last: LedgerCheck | null }> {
   requireAdmin(actor);

@@ -233,6 +233,7 @@ export const points = {
     unsound_one: "{{number}} balance differs from its history. Tell whoever runs the server.",
     unsound_other: "{{number}} balances differ from their histories. Tell whoever runs the server.",
     mismatch: "{{memberNo}}: balance {{balance}}, history {{ledgerSum}}",
+    checking: "The check is running. Its result will appear here.",
     checkNow: "Check now",
   },
   log: {

@@ -235,6 +235,7 @@ export const points: Translated<typeof english.points> = {
     unsound_one: "{{number}} સભ્યની સિલક તેમના ઇતિહાસ સાથે મળતી નથી. સર્વર ચલાવનારને જણાવો.",
     unsound_other: "{{number}} સભ્યોની સિલક તેમના ઇતિહાસ સાથે મળતી નથી. સર્વર ચલાવનારને જણાવો.",
     mismatch: "{{memberNo}}: સિલક {{balance}}, ઇતિહાસ {{ledgerSum}}",
+    checking: "તપાસ ચાલી રહી છે. પરિણામ અહીં દેખાશે.",
     checkNow: "હમણાં તપાસો",
   },
   log: {

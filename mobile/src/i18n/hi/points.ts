@@ -235,6 +235,7 @@ export const points: Translated<typeof english.points> = {
     unsound_one: "{{number}} सदस्य का शेष उनके इतिहास से नहीं मिलता। सर्वर चलाने वाले को बताएँ।",
     unsound_other: "{{number}} सदस्यों का शेष उनके इतिहास से नहीं मिलता। सर्वर चलाने वाले को बताएँ।",
     mismatch: "{{memberNo}}: शेष {{balance}}, इतिहास {{ledgerSum}}",
+    checking: "जाँच चल रही है। नतीजा यहीं दिखेगा।",
     checkNow: "अभी जाँचें",
   },
   log: {

@@ -114,8 +114,8 @@ export const pointsArea: Area<PointsParams> = {
       refreshes: ["/me", "/admin"],
       describe: ({ role }) => t(role === "admin" ? "points.events.madeAdmin" : "points.events.noLongerAdmin"),
     },
+    "ledger.checked": { refreshes: ["/admin/points/integrity"] },
     "ledger.mismatch": {
-      refreshes: ["/admin/points/integrity"],
       describe: ({ count }) => t("points.report.unsound", counted(Number(count))),
       open: (navigate) => navigate("PointsReport"),
     },

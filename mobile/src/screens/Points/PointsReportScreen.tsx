@@ -1,44 +1,18 @@
-import type { LedgerCheck, PointsMonth } from "@hub/contract/points-reports";
+import type { PointsMonth } from "@hub/contract/points-reports";
 import { useTranslation } from "react-i18next";
-import { useCheckLedger, useLastLedgerCheck, usePointsByMonth, useRedemptionsExport } from "../../api/points-admin.api";
+import { usePointsByMonth, useRedemptionsExport } from "../../api/points-admin.api";
 import { AppText } from "../../components/AppText";
 import { BarChart } from "../../components/BarChart";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Fact } from "../../components/Fact";
-import { MenuRow } from "../../components/MenuRow";
-import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
-import { communityDate, formatDateTime, formatMonth } from "../../format/dates";
-import { counted, formatPoints } from "../../format/points";
-import { useAppNavigation } from "../../navigation/hooks";
+import { communityDate, formatMonth } from "../../format/dates";
+import { formatPoints } from "../../format/points";
+import { LedgerCheckCard } from "./LedgerCheckCard";
 
 const FIGURES = ["issued", "redeemed", "refunded", "removed"] as const;
-
-function CheckResult({ check: { checkedAt, membersChecked, mismatchCount, mismatches } }: { check: LedgerCheck }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <>
-      <AppText variant="small" color="quiet">
-        {formatDateTime(checkedAt)}
-      </AppText>
-      {mismatchCount === 0 ? (
-        <Notice tone="good" text={t("points.report.sound", counted(membersChecked))} />
-      ) : (
-        <Notice tone="danger" text={t("points.report.unsound", counted(mismatchCount))} />
-      )}
-      {mismatches.map(({ id, ...figures }) => (
-        <MenuRow
-          key={id}
-          label={t("points.report.mismatch", figures)}
-          onPress={() => navigation.navigate("AdminMember", { id })}
-        />
-      ))}
-    </>
-  );
-}
 
 function MonthCard({ totals }: { totals: PointsMonth }) {
   const { t } = useTranslation();
@@ -55,8 +29,6 @@ function MonthCard({ totals }: { totals: PointsMonth }) {
 export default function PointsReportScreen() {
   const { t } = useTranslation();
   const report = usePointsByMonth();
-  const lastCheck = useLastLedgerCheck();
-  const check = useCheckLedger();
   const download = useRedemptionsExport();
   const activeMonths = report.data?.months.filter((totals) => FIGURES.some((figure) => totals[figure] > 0));
   const footer = (
@@ -86,19 +58,7 @@ export default function PointsReportScreen() {
       {activeMonths?.reverse().map((totals) => (
         <MonthCard key={totals.month} totals={totals} />
       ))}
-      <Card>
-        <AppText variant="heading">{t("points.report.integrity")}</AppText>
-        <QueryState query={lastCheck}>
-          {({ last }) => (last ? <CheckResult check={last} /> : <AppText>{t("points.report.neverChecked")}</AppText>)}
-        </QueryState>
-        <Button
-          writes
-          kind="secondary"
-          label={t("points.report.checkNow")}
-          busy={check.busy}
-          onPress={() => check.fire({})}
-        />
-      </Card>
+      <LedgerCheckCard />
     </Screen>
   );
 }
