@@ -123,6 +123,12 @@ test("a last word finds only what begins with all its letters", async () => {
   for (const q of ["methi kha", "methi kh"]) assert.equal((await names(q)).length, 2, q);
 });
 
+test("a name in Brahmi, whose letters take two code units each, is saved and found", async () => {
+  const name = "Granth Set 𑀦𑀫𑀲𑀓𑀭";
+  const { names } = await shop([name]);
+  for (const q of ["granth 𑀦", "granth 𑀦𑀫", "granth 𑀦𑀫𑀲𑀓"]) assert.deepEqual(await names(q), [name], q);
+});
+
 test("an edit, a hide and a deletion show in the very next search", async () => {
   const { owner, rows, names } = await shop(["Mathri", "Fafda", "Chivda"]);
   await ok(owner.patch(`/products/${rows[0].id}`, { name: "Thepla" }));

@@ -39,7 +39,7 @@ export function phraseVector(name: Word[]): string {
 }
 
 /** The index can skip through a whole key's products, but reads all those of a beginning. */
-const stemKey = (start: string) => `^${start.slice(0, STEM_LETTERS)}`;
+const stemKey = (start: string) => `^${[...start].slice(0, STEM_LETTERS).join("")}`;
 
 const nameKeys = (reading: Reading) => [soundKey(reading), ...reading.starts, ...reading.starts.map(stemKey)];
 
@@ -78,7 +78,7 @@ export const traitVector = (store: StoreTraits) =>
 export function keyQuery(words: Word[], { loose = false, namesOnly = false, byStem = false } = {}): string {
   const weight = namesOnly ? "A" : "";
   const beginning = (start: string) =>
-    byStem && start.length >= STEM_LETTERS ? lexeme(stemKey(start)) : `${lexeme(start)}:*${weight}`;
+    byStem && [...start].length >= STEM_LETTERS ? lexeme(stemKey(start)) : `${lexeme(start)}:*${weight}`;
   const wordQueries = words.map(({ readings }, place) => {
     const unfinished = loose || place === words.length - 1;
     const keys = readings.flatMap((reading) => {
