@@ -52,12 +52,17 @@ const FIELDS = {
   store: { position: "3C", keysOf: nameKeys },
 };
 
-/** A tsvector of one field's words. */
-export function keyVector(words: Word[], field: keyof typeof FIELDS): string {
-  const { position, keysOf } = FIELDS[field];
-  return unique(words.flatMap(({ readings }) => readings.flatMap<string>(keysOf)))
-    .map((key) => `${lexeme(key)}:${position} `)
+type Field = keyof typeof FIELDS;
+
+const vectorOf = (keys: string[], field: Field) =>
+  unique(keys)
+    .map((key) => `${lexeme(key)}:${FIELDS[field].position} `)
     .join("");
+
+/** A tsvector of one field's words. */
+export function keyVector(words: Word[], field: Field): string {
+  const keys = words.flatMap(({ readings }) => readings.flatMap<string>(FIELDS[field].keysOf));
+  return vectorOf(keys, field);
 }
 
 export interface StoreTraits {
@@ -66,13 +71,12 @@ export interface StoreTraits {
 }
 
 /** These only narrow a look-up: each hit's store is still compared with the filters. */
-const traitKeys = ({ city, category }: StoreTraits) =>
-  [...splitWords(city).map((word) => `@${word}`), ...(category ? [`#${category}`] : [])].map(lexeme);
+const traitKeys = ({ city, category }: StoreTraits) => [
+  ...splitWords(city).map((word) => `@${word}`),
+  ...(category ? [`#${category}`] : []),
+];
 
-export const traitVector = (store: StoreTraits) =>
-  traitKeys(store)
-    .map((key) => `${key}:${FIELDS.store.position} `)
-    .join("");
+export const traitVector = (store: StoreTraits) => vectorOf(traitKeys(store), "store");
 
 /** A tsquery for all the words, the last of which may be unfinished. When `loose`, any of them may be. */
 export function keyQuery(words: Word[], { loose = false, namesOnly = false, byStem = false } = {}): string {
@@ -96,7 +100,7 @@ export function keyQuery(words: Word[], { loose = false, namesOnly = false, bySt
 
 /** A wider query that is cheaper to look up. A stem alone would find too much. */
 export const leadQuery = (words: Word[], loose: boolean, filters: StoreTraits) =>
-  [keyQuery(words, { loose, byStem: words.length > 1 }), ...traitKeys(filters)].join("&");
+  [keyQuery(words, { loose, byStem: words.length > 1 }), ...traitKeys(filters).map(lexeme)].join("&");
 
 export interface PhraseRange {
   first: string;
