@@ -1,3 +1,4 @@
+import { sql, type SQLWrapper } from "drizzle-orm";
 import { DateTime, type DurationLike } from "luxon";
 import type { Context } from "../context";
 
@@ -6,6 +7,10 @@ export const DAY_MS = 24 * 60 * 60 * 1000;
 /** A moment on the community's own clock, which defines "a day" and "a month". */
 export const localTime = (ctx: Context, at = ctx.clock.now()) =>
   DateTime.fromJSDate(at, { zone: ctx.settings.COMMUNITY_TIME_ZONE });
+
+/** The same for a column, in the database. */
+export const localTimeSql = (ctx: Context, at: SQLWrapper) =>
+  sql`(${at} at time zone ${ctx.settings.COMMUNITY_TIME_ZONE})`;
 
 export const dateOf = (time: DateTime) => time.toFormat("yyyy-MM-dd");
 

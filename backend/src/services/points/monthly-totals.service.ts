@@ -3,7 +3,7 @@ import { eq, gt, lt, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { pointEntries, pointTotals } from "../../db/schema/points.schema";
 import { requireAdmin, type Actor } from "../actor";
-import { dateOf, daysAgo, localTime } from "../calendar";
+import { dateOf, daysAgo, localTime, localTimeSql } from "../calendar";
 
 const MONTHS_SHOWN = 12;
 
@@ -16,7 +16,7 @@ const pointsWhere = (condition: SQL) => sql<number>`coalesce(sum(abs(${delta})) 
 const totalsOf = (ctx: Context, entries: SQL) =>
   ctx.db
     .select({
-      month: sql<string>`date_trunc('month', ${createdAt} at time zone ${ctx.settings.COMMUNITY_TIME_ZONE})::date::text`,
+      month: sql<string>`date_trunc('month', ${localTimeSql(ctx, createdAt)})::date::text`,
       issued: pointsWhere(sql`${delta} > 0 and ${reason} <> 'refund'`),
       redeemed: pointsWhere(eq(reason, "redeem")),
       refunded: pointsWhere(eq(reason, "refund")),

@@ -7,7 +7,7 @@ import { members, membershipCards } from "../../db/schema/members.schema";
 import { stores } from "../../db/schema/stores.schema";
 import { requireAdmin, type Actor } from "../actor";
 import { audit } from "../audit.service";
-import { today } from "../calendar";
+import { localTimeSql, today } from "../calendar";
 import { isUsableOn, statusOn } from "./redemption-rows";
 
 /** Few enough that writing them holds up no other request. */
@@ -17,8 +17,7 @@ export async function exportRedemptions(ctx: Context, actor: Actor) {
   requireAdmin(actor);
   const day = today(ctx);
   const clerks = alias(members, "clerks");
-  const onWallClock = (moment: AnyColumn) =>
-    sql`to_char(${moment} at time zone ${ctx.settings.COMMUNITY_TIME_ZONE}, 'YYYY-MM-DD HH24:MI')`;
+  const onWallClock = (moment: AnyColumn) => sql`to_char(${localTimeSql(ctx, moment)}, 'YYYY-MM-DD HH24:MI')`;
   const nameOf = (member: typeof members | typeof clerks) =>
     sql`case when ${member.deletedAt} is null then ${member.name} else 'Deleted member' end`;
   const columns = {

@@ -9,7 +9,7 @@ import type { Context } from "../../context";
 import { members } from "../../db/schema/members.schema";
 import { payments, receipts, unmatchedMoney } from "../../db/schema/payments.schema";
 import { requireAdmin, type Actor } from "../actor";
-import { dateOf, localTime } from "../calendar";
+import { dateOf, localTime, localTimeSql } from "../calendar";
 import { APRIL, financialYearOf } from "./receipt-numbers";
 import { confirmers } from "./treasurer.service";
 import { selectUnmatched } from "./unmatched.service";
@@ -50,7 +50,7 @@ const UNMATCHED_WORDS: Record<UnmatchedCause, string> = {
 
 const currentYear = (ctx: Context) => financialYearOf(localTime(ctx));
 const startOfYear = (ctx: Context, year: number) => localTime(ctx).startOf("year").set({ year, month: APRIL });
-const localDay = (ctx: Context, at: SQLWrapper) => sql`(${at} at time zone ${ctx.settings.COMMUNITY_TIME_ZONE})::date`;
+const localDay = (ctx: Context, at: SQLWrapper) => sql`${localTimeSql(ctx, at)}::date`;
 
 /** A receipt counts on the day that the money was paid, and a reversal, as a negative line, on its own day. */
 function entriesOf(ctx: Context, year: number) {
