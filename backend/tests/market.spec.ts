@@ -81,7 +81,7 @@ test("hundreds of matches in names, old descriptions and new descriptions are pa
   await hub.ctx.db.execute(sql`select setval('products_seq_seq', nextval('products_seq_seq') + 5000)`);
   const newest = await stock(hub, store, many(420, described));
   const expected = [named, newest, oldest].flatMap((rows) => rows.map(({ id }) => id).reverse());
-  for (const limit of [29, 100]) assert.deepEqual(await allPages({ q: "roasted masala", city, limit }), expected);
+  for (const limit of [17, 100]) assert.deepEqual(await allPages({ q: "roasted masala", city, limit }), expected);
 });
 
 test("an owner finds their own products across scripts, hidden ones too", async () => {

@@ -278,3 +278,17 @@ test("the database refuses a wrong ledger, and the nightly check reports a balan
   );
   assert.equal((await inbox(admin))[0], "ledger.mismatch");
 });
+
+test("a CSV of thousands of redemptions holds each once, in order, under one heading", async () => {
+  const [member, benefit] = [await hub.join(), await addBenefit(admin)];
+  await hub.ctx.db.execute(sql`
+    insert into redemptions (id, member_id, benefit_id, code, points_paid, valid_until, created_at)
+    select gen_random_uuid(), ${member.id}, ${benefit.id}, 'BULK' || n, 0, '2020-01-01', now()
+    from generate_series(1, 2500) as n order by n`);
+  const csv = String(await ok(admin.get("/admin/redemptions/export")));
+  assert.deepEqual(
+    csv.match(/BULK\d+/g),
+    Array.from({ length: 2500 }, (_, index) => `BULK${index + 1}`),
+  );
+  assert.deepEqual(csv.match(/\uFEFF|Redeemed at/g), ["\uFEFF", "Redeemed at"]);
+});
